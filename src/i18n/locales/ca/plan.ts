@@ -1,0 +1,53 @@
+import type { Translations } from '../en';
+
+export const plan: Translations['plan'] = {
+  free: 'Gratis',
+  categories: {
+    restaurant: 'Restaurant',
+    event: 'Esdeveniment',
+    market: 'Mercat',
+    beach: 'Platja',
+    kids: 'Xiquets',
+    activity: 'Activitat',
+  },
+  rating: 'Valoració: {{rating}} de 5',
+  schedule: {
+    onNow: 'En curs',
+    ended: 'Finalitzat',
+  },
+  hours: {
+    title: 'Horari',
+    open: 'Obert',
+    openNow: 'Obert ara',
+    closed: 'Tancat',
+    closedNow: 'Tancat ara',
+    allDay: 'Obert tot el dia',
+    everyDay: 'Tots els dies',
+    opensToday_one: 'Obri a la {{time}}',
+    opensToday_other: 'Obri a les {{time}}',
+    opensLater: 'Obri {{day}}, {{time}}',
+    unknown: 'Consulta l’horari',
+  },
+  detail: {
+    share: 'Compartix',
+    shareFailed: 'No s’han pogut obrir les opcions per a compartir.',
+    photoPosition: 'Foto {{position}} de {{total}}',
+    writtenIn: 'Idioma original: {{language}}',
+    dates: 'Dates',
+    where: 'On és',
+    distance: 'a {{distance}}',
+    directions: 'Com arribar',
+    website: 'Entrades i informació',
+    linkFailed: 'No s’ha pogut obrir l’enllaç.',
+    followerCount_one: '{{count}} seguidor',
+    followerCount_other: '{{count}} seguidors',
+    endedTitle: 'Este pla ja ha acabat',
+    endedMessage: 'L’última data va ser {{date}}.',
+    dateCancelled: 'Eixa data s’ha cancel·lat. Ací tens les altres.',
+  },
+  unavailable: {
+    title: 'Ja no està disponible',
+    message: 'Este pla s’ha retirat. A València hi ha molt més per fer.',
+    action: 'Mira els plans',
+  },
+};

@@ -1,0 +1,53 @@
+import type { Translations } from '../en';
+
+export const plan: Translations['plan'] = {
+  free: 'Gratis',
+  categories: {
+    restaurant: 'Restaurante',
+    event: 'Evento',
+    market: 'Mercado',
+    beach: 'Playa',
+    kids: 'Niños',
+    activity: 'Actividad',
+  },
+  rating: 'Valoración: {{rating}} de 5',
+  schedule: {
+    onNow: 'En curso',
+    ended: 'Finalizado',
+  },
+  hours: {
+    title: 'Horario',
+    open: 'Abierto',
+    openNow: 'Abierto ahora',
+    closed: 'Cerrado',
+    closedNow: 'Cerrado ahora',
+    allDay: 'Abierto todo el día',
+    everyDay: 'Todos los días',
+    opensToday_one: 'Abre a la {{time}}',
+    opensToday_other: 'Abre a las {{time}}',
+    opensLater: 'Abre {{day}}, {{time}}',
+    unknown: 'Consulta el horario',
+  },
+  detail: {
+    share: 'Compartir',
+    shareFailed: 'No se han podido abrir las opciones para compartir.',
+    photoPosition: 'Foto {{position}} de {{total}}',
+    writtenIn: 'Idioma original: {{language}}',
+    dates: 'Fechas',
+    where: 'Dónde',
+    distance: 'a {{distance}}',
+    directions: 'Cómo llegar',
+    website: 'Entradas e información',
+    linkFailed: 'No se ha podido abrir el enlace.',
+    followerCount_one: '{{count}} seguidor',
+    followerCount_other: '{{count}} seguidores',
+    endedTitle: 'Este plan ya ha terminado',
+    endedMessage: 'La última fecha fue {{date}}.',
+    dateCancelled: 'Esa fecha se ha cancelado. Aquí tienes las demás.',
+  },
+  unavailable: {
+    title: 'Ya no está disponible',
+    message: 'Este plan se ha retirado. En València hay mucho más por hacer.',
+    action: 'Ver planes',
+  },
+};

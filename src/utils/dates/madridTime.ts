@@ -1,0 +1,62 @@
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
+import 'moment/locale/ca';
+import 'moment/locale/es';
+
+export const CITY_TIME_ZONE = 'Europe/Madrid';
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+/** Weekday numbers (0 is Sunday) in display order. */
+export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+
+const DAY_FORMAT = 'YYYY-MM-DD';
+const TIME_FORMAT = 'HH:mm';
+
+/** A Date, an ISO 8601 string or epoch milliseconds. */
+export type Instant = Date | string | number;
+
+/**
+ * Parses a string without a UTC offset as Madrid wall-clock time. The locale is set on the
+ * instance because importing a moment locale changes the global one.
+ */
+export function createMadridMoment(value: Instant, locale = 'en'): moment.Moment {
+  return moment.tz(value, CITY_TIME_ZONE).locale(locale);
+}
+
+/** Returns YYYY-MM-DD. */
+export function getMadridDay(instant: Instant): string {
+  return createMadridMoment(instant).format(DAY_FORMAT);
+}
+
+/** Returns HH:mm. */
+export function getMadridTime(instant: Instant): string {
+  return createMadridMoment(instant).format(TIME_FORMAT);
+}
+
+/** On clock-change days, a skipped time moves one hour forward and a repeated time is the first. */
+export function getMadridInstant(day: string, time = '00:00'): Date {
+  return createMadridMoment(`${day}T${time}`).toDate();
+}
+
+/** Returns false for a time in the hour that the spring clock change skips. */
+export function isExistingMadridTime(day: string, time: string): boolean {
+  return getMadridTime(getMadridInstant(day, time)) === time;
+}
+
+export function addDays(day: string, dayCount: number): string {
+  return createMadridMoment(day).add(dayCount, 'days').format(DAY_FORMAT);
+}
+
+/** The result is negative when toDay is before fromDay. */
+export function getDayDifference(fromDay: string, toDay: string): number {
+  return createMadridMoment(toDay).diff(createMadridMoment(fromDay), 'days');
+}
+
+/** Returns 0 for Sunday to 6 for Saturday. */
+export function getWeekday(day: string): number {
+  return createMadridMoment(day).day();
+}
+
+/** Returns true when instant <= now, since intervals include their start and exclude their end. */
+export function hasPassed(instant: Instant, now: Instant): boolean {
+  return new Date(instant) <= new Date(now);
+}

@@ -1,0 +1,72 @@
+import { i18n } from '@/i18n/i18n';
+import type { Language } from '@/i18n/language';
+import type { OpeningHoursDto } from '@/store/api/api.generated';
+import { formatWeekday } from '@/utils/dates/formatDates';
+import { WEEKDAYS_FROM_MONDAY } from '@/utils/dates/madridTime';
+
+type HourRange = Pick<OpeningHoursDto, 'opens' | 'closes'>;
+
+export interface WeeklyHoursRow {
+  weekdaysLabel: string;
+  hoursLabel: string;
+  isToday: boolean;
+}
+
+/** "13:00–16:30, 20:00–01:00", "Open all day" or "Closed". */
+export function formatHourRanges(ranges: HourRange[], language: Language): string {
+  const t = i18n.getFixedT(language);
+  if (ranges.length === 0) {
+    return t('plan.hours.closed');
+  }
+  if (ranges.some(({ opens, closes }) => opens === '00:00' && closes === '00:00')) {
+    return t('plan.hours.allDay');
+  }
+  return ranges
+    .map(({ opens, closes }) => `${opens}–${closes}`)
+    .sort()
+    .join(', ');
+}
+
+export function formatWeekdayHours(
+  openingHours: OpeningHoursDto[],
+  weekday: number,
+  language: Language,
+): string {
+  return formatHourRanges(
+    openingHours.filter((row) => row.weekday === weekday),
+    language,
+  );
+}
+
+/** Lists the week from Monday, with consecutive weekdays that have equal hours in one row. */
+export function groupWeeklyHours(
+  openingHours: OpeningHoursDto[],
+  currentWeekday: number,
+  language: Language,
+): WeeklyHoursRow[] {
+  const groups: { weekdays: number[]; hoursLabel: string }[] = [];
+  for (const weekday of WEEKDAYS_FROM_MONDAY) {
+    const hoursLabel = formatWeekdayHours(openingHours, weekday, language);
+    const lastGroup = groups.at(-1);
+    if (lastGroup?.hoursLabel === hoursLabel) {
+      lastGroup.weekdays.push(weekday);
+    } else {
+      groups.push({ weekdays: [weekday], hoursLabel });
+    }
+  }
+
+  return groups.map(({ weekdays, hoursLabel }) => ({
+    weekdaysLabel: formatWeekdayRange(weekdays, language),
+    hoursLabel,
+    isToday: weekdays.includes(currentWeekday),
+  }));
+}
+
+function formatWeekdayRange(weekdays: number[], language: Language): string {
+  const t = i18n.getFixedT(language);
+  if (weekdays.length === WEEKDAYS_FROM_MONDAY.length) {
+    return t('plan.hours.everyDay');
+  }
+  const names = weekdays.map((weekday) => formatWeekday(weekday, 'weekday', language));
+  return names.length === 1 ? names[0] : `${names[0]} – ${names.at(-1)}`;
+}
