@@ -6,17 +6,12 @@ CREATE EXTENSION IF NOT EXISTS unaccent WITH SCHEMA public;
 -- "l.l") is dropped; every other punctuation mark, the apostrophe included, separates two words.
 CREATE FUNCTION split_search_words(source_text text) RETURNS text[]
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
-RETURN array_remove(
-  regexp_split_to_array(
-    lower(
-      regexp_replace(
-        public.unaccent('public.unaccent', source_text),
-        '([lL])[·•∙.]\1', 'll', 'g'
-      )
-    ),
-    '[^[:alnum:]]+'
-  ),
-  ''
+RETURN ARRAY(
+  -- A lexeme is limited to 2 kB, and no search text is longer than 100 characters.
+  SELECT left(word[1], 100)
+  FROM public.unaccent('public.unaccent', source_text) AS unaccented_text,
+    regexp_replace(unaccented_text, '([lL])[·•∙.]\1', 'll', 'g') AS undotted_text,
+    regexp_matches(lower(undotted_text), '[[:alnum:]]+', 'g') AS word
 );
 
 CREATE INDEX users_display_name_search_idx
@@ -116,12 +111,14 @@ CREATE INDEX plan_search_vectors_search_vector_idx
   ON plan_search_vectors USING gin (search_vector);
 
 -- Requires each word of search_text to be a prefix of a word of the plan or of its creator's
--- current name. Returns NULL if search_text has no word.
+-- current name. The letter of an elision or possessive (l', d', 's) is not required. Returns NULL,
+-- which matches nothing, if search_text has no word.
 CREATE FUNCTION build_plan_search_query(search_text text) RETURNS tsquery
 LANGUAGE sql STABLE STRICT PARALLEL SAFE
 RETURN (
   SELECT string_agg(format('(%s)', concat_ws(' | ', prefix, creator_lexemes)), ' & ')::tsquery
-  FROM unnest(split_search_words(search_text)) AS word,
+  FROM regexp_replace(search_text, '\m\w[''’´`](?=\w)|(?<=\w)[''’´`]s\M', ' ', 'gi') AS stem_text,
+    unnest(split_search_words(stem_text)) AS word,
     format('%L:*', word) AS prefix,
     LATERAL (
       SELECT string_agg(quote_literal('@' || users.id), ' | ') AS creator_lexemes

@@ -38,3 +38,9 @@ export interface PlanContent {
   occurrences: OccurrenceContent[];
   openingHours: OpeningHours[];
 }
+
+export interface PlanPublication {
+  planId: string;
+  creatorId: string;
+  content: PlanContent;
+}

@@ -1,0 +1,32 @@
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock';
+import type { PlanFilterQueryDto } from '../plans/dto/plan-filter-query.dto';
+import { parsePlanFilter } from '../plans/filter/plan-filter';
+import { AREAS } from './areas';
+import { AreasRepository } from './areas.repository';
+import type { AreaListDto } from './dto/area.dto';
+
+@Injectable()
+export class AreasService {
+  constructor(
+    private readonly areasRepository: AreasRepository,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Ignores the `area` filter, so that each count is what selecting that area would give. */
+  async listAreas(query: PlanFilterQueryDto): Promise<AreaListDto> {
+    const filter = parsePlanFilter(query, this.clock.getCurrentTime());
+    const totals = await this.areasRepository.listAreaTotals({ ...filter, area: undefined });
+    const items = AREAS.map(({ id, name, neighbourhoods }) => {
+      const total = totals.find((row) => row.area === id);
+      return {
+        id,
+        name,
+        neighbourhoods,
+        planCount: total?.plan_count ?? 0,
+        bounds: total?.bounds ?? null,
+      };
+    });
+    return { items };
+  }
+}

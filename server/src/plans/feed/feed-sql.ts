@@ -1,0 +1,119 @@
+import type { Position } from '../filter/plan-filter';
+import type { PlanFilterSql } from '../filter/plan-filter-sql';
+import { OPENING_HOURS_JSON, PLAN_COLUMNS } from '../plan-rows';
+import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY } from '../schedule/wall-clock';
+import type { FeedKey } from './feed-cursor';
+import type { FeedTier } from './feed-tiers';
+
+const LONG_RUNNING_THRESHOLD_MS = MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
+
+const FEED_OCCURRENCE_COLUMNS = `occurrences.id AS occurrence_id, occurrences.starts_at,
+  occurrences.ends_at, occurrences.effective_ends_at`;
+
+export interface TierSlice {
+  /** A validated integer. It is written into the statement, since the query plan depends on it. */
+  rowLimit: number;
+  afterKey?: FeedKey;
+}
+
+function selectOpeningHours(sql: PlanFilterSql): string {
+  return `${sql.filter.dateWindow ? OPENING_HOURS_JSON : 'NULL'} AS opening_hours`;
+}
+
+function bindTimestampKey(sql: PlanFilterSql, { sortValue, planId }: FeedKey): string {
+  return `(${sql.bindValue(new Date(sortValue))}, ${sql.bindValue(planId)})`;
+}
+
+function selectDatedPlans(
+  sql: PlanFilterSql,
+  condition: string,
+  { rowLimit, afterKey }: TierSlice,
+): string {
+  return `
+    SELECT ${PLAN_COLUMNS}, ${FEED_OCCURRENCE_COLUMNS}, NULL AS opening_hours,
+      extract(epoch FROM occurrences.starts_at) * 1000 AS sort_value
+    FROM occurrences
+    JOIN plans ON plans.id = occurrences.plan_id
+    JOIN users ON users.id = plans.creator_id
+    WHERE ${sql.matchAttributes()} AND ${condition}
+      ${afterKey ? `AND (starts_at, plan_id) > ${bindTimestampKey(sql, afterKey)}` : ''}
+    ORDER BY occurrences.starts_at, occurrences.plan_id
+    LIMIT ${rowLimit}`;
+}
+
+function selectVenues(
+  sql: PlanFilterSql,
+  condition: string,
+  { rowLimit, afterKey }: TierSlice,
+): string {
+  return `
+    SELECT ${PLAN_COLUMNS}, NULL AS occurrence_id, ${selectOpeningHours(sql)},
+      extract(epoch FROM plans.published_at) * 1000 AS sort_value
+    FROM plans
+    JOIN users ON users.id = plans.creator_id
+    WHERE ${sql.matchAttributes()} AND ${sql.matchVenue()} AND ${condition}
+      ${afterKey ? `AND (plans.published_at, plans.id) < ${bindTimestampKey(sql, afterKey)}` : ''}
+    ORDER BY plans.published_at DESC, plans.id DESC
+    LIMIT ${rowLimit}`;
+}
+
+function selectNearbyPlans(
+  sql: PlanFilterSql,
+  origin: Position,
+  { rowLimit, afterKey }: TierSlice,
+): string {
+  const distance = `plans.projected_position <-> ${sql.projectPosition(origin)}`;
+  const lastKey =
+    afterKey && `(${sql.bindValue(afterKey.sortValue)}, ${sql.bindValue(afterKey.planId)})`;
+  // The GiST index orders by distance alone, so the outer query breaks the ties.
+  return `
+    SELECT * FROM (
+      SELECT ${PLAN_COLUMNS}, ${FEED_OCCURRENCE_COLUMNS}, ${selectOpeningHours(sql)},
+        ${distance} AS sort_value
+      FROM plans
+      JOIN users ON users.id = plans.creator_id
+      LEFT JOIN LATERAL (
+        SELECT * FROM occurrences
+        WHERE occurrences.plan_id = plans.id
+          AND (${sql.matchNextOccurrence()} OR ${sql.matchLastEndedOccurrence()})
+        LIMIT 1
+      ) AS occurrences ON true
+      WHERE ${sql.matchAttributes()} AND (occurrences.id IS NOT NULL OR ${sql.matchVenue()})
+        ${lastKey ? `AND (${distance}, plans.id) > ${lastKey}` : ''}
+      ORDER BY sort_value
+      FETCH FIRST ${rowLimit} ROWS WITH TIES
+    ) AS nearest_plans
+    ORDER BY sort_value, id
+    LIMIT ${rowLimit}`;
+}
+
+function matchRecentStart(sql: PlanFilterSql): string {
+  const threshold = new Date(sql.filter.now.getTime() - LONG_RUNNING_THRESHOLD_MS);
+  return `occurrences.starts_at >= ${sql.bindValue(threshold)}`;
+}
+
+/** Returns the statement that selects the next `FeedRow`s of a tier. */
+export function buildTierStatement(sql: PlanFilterSql, tier: FeedTier, slice: TierSlice): string {
+  switch (tier) {
+    case 'upcoming':
+      return selectDatedPlans(
+        sql,
+        `${sql.matchNextOccurrence()} AND ${matchRecentStart(sql)}`,
+        slice,
+      );
+    case 'longRunning':
+      return selectDatedPlans(
+        sql,
+        `${sql.matchNextOccurrence()} AND NOT ${matchRecentStart(sql)}`,
+        slice,
+      );
+    case 'ended':
+      return selectDatedPlans(sql, sql.matchLastEndedOccurrence(), slice);
+    case 'openVenues':
+      return selectVenues(sql, sql.matchOpenVenue(), slice);
+    case 'closedVenues':
+      return selectVenues(sql, `NOT ${sql.matchOpenVenue()}`, slice);
+    case 'nearby':
+      return selectNearbyPlans(sql, sql.filter.origin as Position, slice);
+  }
+}

@@ -1,0 +1,57 @@
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock';
+import { ApiError } from '../common/errors/api-error';
+import { ErrorCode } from '../common/errors/error-code';
+import { Environment } from '../config/environment';
+import type { Queryable } from '../database/queryable';
+import type { OccurrenceDetailDto } from './dto/occurrence.dto';
+import type { PlanDetailDto } from './dto/plan-detail.dto';
+import type { PlanContent } from './plan-content';
+import { PlanDetailsRepository } from './plan-details.repository';
+import {
+  type MappingContext,
+  toOccurrenceDetailDto,
+  toPlanContent,
+  toPlanDetailDto,
+} from './plan-mappers';
+
+/** Reads live plans and occurrences by id. */
+@Injectable()
+export class PlanReader {
+  constructor(
+    private readonly planDetailsRepository: PlanDetailsRepository,
+    private readonly clock: Clock,
+    private readonly environment: Environment,
+  ) {}
+
+  async getPublishedPlan(planId: string): Promise<PlanDetailDto> {
+    const row = await this.planDetailsRepository.findPlan(planId);
+    if (row?.status !== 'published') {
+      throw new ApiError(ErrorCode.NOT_FOUND, `No published plan has the id ${planId}`);
+    }
+    return toPlanDetailDto(row, this.createMappingContext());
+  }
+
+  /** Includes archived plans. The order is unspecified. */
+  async listPlanDetails(planIds: string[]): Promise<PlanDetailDto[]> {
+    const rows = await this.planDetailsRepository.listPlans(planIds);
+    const context = this.createMappingContext();
+    return rows.map((row) => toPlanDetailDto(row, context));
+  }
+
+  /** Includes past and cancelled occurrences. The order is unspecified. */
+  async listOccurrenceDetails(occurrenceIds: string[]): Promise<OccurrenceDetailDto[]> {
+    const rows = await this.planDetailsRepository.listOccurrences(occurrenceIds);
+    return rows.map(toOccurrenceDetailDto);
+  }
+
+  /** Returns the content of a published or archived plan, without its cancelled occurrences. */
+  async findPlanContent(queryable: Queryable, planId: string): Promise<PlanContent | undefined> {
+    const row = await this.planDetailsRepository.findPlan(planId, queryable);
+    return row && toPlanContent(row);
+  }
+
+  private createMappingContext(): MappingContext {
+    return { now: this.clock.getCurrentTime(), publicUrl: this.environment.PUBLIC_URL };
+  }
+}

@@ -1,0 +1,60 @@
+import { Injectable } from '@nestjs/common';
+import { Database } from '../database/database';
+import type { CalendarDayDto } from './dto/plan-calendar.dto';
+import type { PlanPinDto } from './dto/plan-pin.dto';
+import type { PlanFilter } from './filter/plan-filter';
+import { PlanFilterSql } from './filter/plan-filter-sql';
+
+@Injectable()
+export class PlansRepository {
+  constructor(private readonly database: Database) {}
+
+  async countPlans(filter: PlanFilter): Promise<number> {
+    const sql = new PlanFilterSql(filter);
+    const { rows } = await this.database.query<{ plan_count: number }>(
+      `SELECT count(*) AS plan_count FROM plans WHERE ${sql.matchPlan()}`,
+      sql.values,
+    );
+    return rows[0]?.plan_count ?? 0;
+  }
+
+  /** The order is fixed, so that unchanged pins keep their ETag. */
+  async listPins(filter: PlanFilter): Promise<PlanPinDto[]> {
+    const sql = new PlanFilterSql(filter);
+    const { rows } = await this.database.query<PlanPinDto>(
+      `SELECT id, lat, lon, category, price_min AS "priceMin", price_max AS "priceMax"
+       FROM plans
+       WHERE ${sql.matchPlan()}
+       ORDER BY id`,
+      sql.values,
+    );
+    return rows;
+  }
+
+  /** `month` is `YYYY-MM`. */
+  async listCalendarDays(month: string): Promise<CalendarDayDto[]> {
+    const { rows } = await this.database.query<CalendarDayDto>(
+      `WITH plan_days AS (
+         SELECT DISTINCT plans.id, plans.category,
+           generate_series(
+             greatest(first_day, $1) - $1,
+             least(last_day, ($1 + interval '1 month -1 day')::date) - $1
+           ) AS day_offset
+         FROM occurrences
+         JOIN plans ON plans.id = occurrences.plan_id AND plans.status = 'published'
+         WHERE NOT is_cancelled AND last_day >= $1 AND first_day < ($1 + interval '1 month')::date
+       ), category_counts AS (
+         SELECT day_offset, category, count(*) AS plan_count
+         FROM plan_days
+         GROUP BY day_offset, category
+       )
+       SELECT $1 + day_offset AS day, sum(plan_count) AS "planCount",
+         array_agg(category ORDER BY plan_count DESC, category) AS categories
+       FROM category_counts
+       GROUP BY day_offset
+       ORDER BY day_offset`,
+      [`${month}-01`],
+    );
+    return rows;
+  }
+}

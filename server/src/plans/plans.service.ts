@@ -1,0 +1,30 @@
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock';
+import type { PlanCalendarDto } from './dto/plan-calendar.dto';
+import type { PlanFilterQueryDto } from './dto/plan-filter-query.dto';
+import type { PlanPinListDto } from './dto/plan-pin.dto';
+import type { PlanCountDto } from './dto/plan-summary.dto';
+import { parsePlanFilter } from './filter/plan-filter';
+import { PlansRepository } from './plans.repository';
+
+@Injectable()
+export class PlansService {
+  constructor(
+    private readonly plansRepository: PlansRepository,
+    private readonly clock: Clock,
+  ) {}
+
+  async countPlans(query: PlanFilterQueryDto): Promise<PlanCountDto> {
+    const filter = parsePlanFilter(query, this.clock.getCurrentTime());
+    return { planCount: await this.plansRepository.countPlans(filter) };
+  }
+
+  async listPins(query: PlanFilterQueryDto): Promise<PlanPinListDto> {
+    const filter = parsePlanFilter(query, this.clock.getCurrentTime());
+    return { items: await this.plansRepository.listPins(filter) };
+  }
+
+  async getCalendar(month: string): Promise<PlanCalendarDto> {
+    return { items: await this.plansRepository.listCalendarDays(month) };
+  }
+}

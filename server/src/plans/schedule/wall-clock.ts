@@ -1,0 +1,35 @@
+import moment from 'moment-timezone';
+import { CITY_TIME_ZONE } from '../../common/madrid-time';
+
+export const MILLISECONDS_PER_MINUTE = 60_000;
+export const MINUTES_PER_DAY = 24 * 60;
+export const DAYS_PER_WEEK = 7;
+export const MINUTES_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY;
+
+/** 1 January 1970 was a Thursday. */
+const EPOCH_MINUTE_OF_WEEK = 3 * MINUTES_PER_DAY;
+
+const cityZone = moment.tz.zone(CITY_TIME_ZONE) as moment.MomentZone;
+
+/** Returns the wall-clock minutes since Monday 00:00 in Europe/Madrid. */
+export function getMinuteOfWeek(timestamp: number): number {
+  const wallClockMinutes = Math.floor(
+    timestamp / MILLISECONDS_PER_MINUTE - cityZone.utcOffset(timestamp),
+  );
+  return (wallClockMinutes + EPOCH_MINUTE_OF_WEEK) % MINUTES_PER_WEEK;
+}
+
+/** Returns the timestamp of the first daylight saving transition after `timestamp`. */
+export function getNextClockChange(timestamp: number): number {
+  return cityZone.untils.find((until) => until > timestamp) ?? Infinity;
+}
+
+/** Converts `HH:mm` to minutes since midnight. */
+export function toMinuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}
+
+/** Converts a weekday (0 is Sunday) to the number of days since Monday. */
+export function toDaysSinceMonday(weekday: number): number {
+  return (weekday + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+}
