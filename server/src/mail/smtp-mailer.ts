@@ -1,29 +1,27 @@
 import { createTransport, type Transporter } from 'nodemailer';
+import type { Environment } from '../config/environment';
 import { Mailer, type MailMessage } from './mailer';
 
 const DEFAULT_TIMEOUT_MS = 8_000;
 
-export interface SmtpMailerOptions {
-  smtpUrl: string;
-  mailFrom: string;
-  /** Applies to each of DNS lookup, connection, greeting and socket inactivity. */
-  timeoutMs?: number;
-}
-
 export class SmtpMailer extends Mailer {
   private readonly transporter: Transporter;
 
-  constructor({ smtpUrl, mailFrom, timeoutMs = DEFAULT_TIMEOUT_MS }: SmtpMailerOptions) {
+  /** `timeoutMs` applies to each of DNS lookup, connection, greeting and socket inactivity. */
+  constructor(
+    environment: Pick<Environment, 'SMTP_URL' | 'MAIL_FROM'>,
+    timeoutMs = DEFAULT_TIMEOUT_MS,
+  ) {
     super();
     this.transporter = createTransport(
       {
-        url: smtpUrl,
+        url: environment.SMTP_URL,
         dnsTimeout: timeoutMs,
         connectionTimeout: timeoutMs,
         greetingTimeout: timeoutMs,
         socketTimeout: timeoutMs,
       },
-      { from: mailFrom },
+      { from: environment.MAIL_FROM },
     );
   }
 
