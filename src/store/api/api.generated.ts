@@ -100,6 +100,60 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    requestSignInCode: build.mutation<RequestSignInCodeApiResponse, RequestSignInCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/code`,
+        method: 'POST',
+        body: queryArg.requestSignInCodeDto,
+      }),
+    }),
+    verifySignInCode: build.mutation<VerifySignInCodeApiResponse, VerifySignInCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/verify`,
+        method: 'POST',
+        body: queryArg.verifySignInCodeDto,
+      }),
+    }),
+    refreshTokens: build.mutation<RefreshTokensApiResponse, RefreshTokensApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/refresh`,
+        method: 'POST',
+        body: queryArg.refreshTokenDto,
+      }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/sign-out`,
+        method: 'POST',
+        body: queryArg.refreshTokenDto,
+      }),
+    }),
+    getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+      query: (queryArg) => ({
+        url: `/me`,
+        method: 'PATCH',
+        body: queryArg.updateUserDto,
+      }),
+    }),
+    deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+      query: () => ({ url: `/me`, method: 'DELETE' }),
+    }),
+    registerDeviceToken: build.mutation<RegisterDeviceTokenApiResponse, RegisterDeviceTokenApiArg>({
+      query: (queryArg) => ({
+        url: `/me/device-tokens/${encodeURIComponent(String(queryArg.token))}`,
+        method: 'PUT',
+        body: queryArg.deviceTokenDto,
+      }),
+    }),
+    deleteDeviceToken: build.mutation<DeleteDeviceTokenApiResponse, DeleteDeviceTokenApiArg>({
+      query: (queryArg) => ({
+        url: `/me/device-tokens/${encodeURIComponent(String(queryArg.token))}`,
+        method: 'DELETE',
+      }),
+    }),
     uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
       query: (queryArg) => ({
         url: `/media`,
@@ -110,6 +164,154 @@ const injectedRtkApi = api.injectEndpoints({
     getPhotoVariant: build.query<GetPhotoVariantApiResponse, GetPhotoVariantApiArg>({
       query: (queryArg) => ({
         url: `/media/${encodeURIComponent(String(queryArg.photoKey))}/${encodeURIComponent(String(queryArg.width))}.webp`,
+      }),
+    }),
+    listCollections: build.query<ListCollectionsApiResponse, ListCollectionsApiArg>({
+      query: () => ({ url: `/collections` }),
+    }),
+    createCollection: build.mutation<CreateCollectionApiResponse, CreateCollectionApiArg>({
+      query: (queryArg) => ({
+        url: `/collections`,
+        method: 'POST',
+        body: queryArg.collectionNameDto,
+      }),
+    }),
+    renameCollection: build.mutation<RenameCollectionApiResponse, RenameCollectionApiArg>({
+      query: (queryArg) => ({
+        url: `/collections/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PATCH',
+        body: queryArg.collectionNameDto,
+      }),
+    }),
+    deleteCollection: build.mutation<DeleteCollectionApiResponse, DeleteCollectionApiArg>({
+      query: (queryArg) => ({
+        url: `/collections/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'DELETE',
+      }),
+    }),
+    listSavedPlans: build.query<ListSavedPlansApiResponse, ListSavedPlansApiArg>({
+      query: () => ({ url: `/me/saved-plans` }),
+    }),
+    savePlanToDefaultCollection: build.mutation<
+      SavePlanToDefaultCollectionApiResponse,
+      SavePlanToDefaultCollectionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/saved-plans/${encodeURIComponent(String(queryArg.planId))}`,
+        method: 'PUT',
+        body: queryArg.savePlanDto,
+      }),
+    }),
+    savePlan: build.mutation<SavePlanApiResponse, SavePlanApiArg>({
+      query: (queryArg) => ({
+        url: `/collections/${encodeURIComponent(String(queryArg.id))}/plans/${encodeURIComponent(String(queryArg.planId))}`,
+        method: 'PUT',
+        body: queryArg.savePlanDto,
+      }),
+    }),
+    removeSavedPlan: build.mutation<RemoveSavedPlanApiResponse, RemoveSavedPlanApiArg>({
+      query: (queryArg) => ({
+        url: `/collections/${encodeURIComponent(String(queryArg.id))}/plans/${encodeURIComponent(String(queryArg.planId))}`,
+        method: 'DELETE',
+        params: {
+          occurrenceId: queryArg.occurrenceId,
+        },
+      }),
+    }),
+    recordPlanEvent: build.mutation<RecordPlanEventApiResponse, RecordPlanEventApiArg>({
+      query: (queryArg) => ({
+        url: `/plans/${encodeURIComponent(String(queryArg.id))}/stats`,
+        method: 'POST',
+        body: queryArg.planEventDto,
+      }),
+    }),
+    getMyStats: build.query<GetMyStatsApiResponse, GetMyStatsApiArg>({
+      query: () => ({ url: `/me/stats` }),
+    }),
+    getCreator: build.query<GetCreatorApiResponse, GetCreatorApiArg>({
+      query: (queryArg) => ({
+        url: `/creators/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateMyCreator: build.mutation<UpdateMyCreatorApiResponse, UpdateMyCreatorApiArg>({
+      query: (queryArg) => ({
+        url: `/me/creator`,
+        method: 'PATCH',
+        body: queryArg.updateCreatorDto,
+      }),
+    }),
+    listFollows: build.query<ListFollowsApiResponse, ListFollowsApiArg>({
+      query: () => ({ url: `/me/follows` }),
+    }),
+    followCreator: build.mutation<FollowCreatorApiResponse, FollowCreatorApiArg>({
+      query: (queryArg) => ({
+        url: `/creators/${encodeURIComponent(String(queryArg.id))}/follow`,
+        method: 'PUT',
+      }),
+    }),
+    unfollowCreator: build.mutation<UnfollowCreatorApiResponse, UnfollowCreatorApiArg>({
+      query: (queryArg) => ({
+        url: `/creators/${encodeURIComponent(String(queryArg.id))}/follow`,
+        method: 'DELETE',
+      }),
+    }),
+    listBlocks: build.query<ListBlocksApiResponse, ListBlocksApiArg>({
+      query: () => ({ url: `/me/blocks` }),
+    }),
+    blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
+      query: (queryArg) => ({
+        url: `/me/blocks/${encodeURIComponent(String(queryArg.userId))}`,
+        method: 'PUT',
+      }),
+    }),
+    unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
+      query: (queryArg) => ({
+        url: `/me/blocks/${encodeURIComponent(String(queryArg.userId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    reportReview: build.mutation<ReportReviewApiResponse, ReportReviewApiArg>({
+      query: (queryArg) => ({
+        url: `/reviews/${encodeURIComponent(String(queryArg.id))}/reports`,
+        method: 'POST',
+        body: queryArg.reportReviewDto,
+      }),
+    }),
+    resolveReport: build.mutation<ResolveReportApiResponse, ResolveReportApiArg>({
+      query: (queryArg) => ({
+        url: `/review-queue/reports/${encodeURIComponent(String(queryArg.id))}/resolve`,
+        method: 'POST',
+        body: queryArg.resolveReportDto,
+      }),
+    }),
+    listPlanReviews: build.query<ListPlanReviewsApiResponse, ListPlanReviewsApiArg>({
+      query: (queryArg) => ({
+        url: `/plans/${encodeURIComponent(String(queryArg.id))}/reviews`,
+        params: {
+          limit: queryArg.limit,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    listMyReviews: build.query<ListMyReviewsApiResponse, ListMyReviewsApiArg>({
+      query: () => ({ url: `/me/reviews` }),
+    }),
+    getMyReview: build.query<GetMyReviewApiResponse, GetMyReviewApiArg>({
+      query: (queryArg) => ({
+        url: `/plans/${encodeURIComponent(String(queryArg.id))}/reviews/me`,
+      }),
+    }),
+    writeMyReview: build.mutation<WriteMyReviewApiResponse, WriteMyReviewApiArg>({
+      query: (queryArg) => ({
+        url: `/plans/${encodeURIComponent(String(queryArg.id))}/reviews/me`,
+        method: 'PUT',
+        body: queryArg.writeReviewDto,
+      }),
+    }),
+    deleteMyReview: build.mutation<DeleteMyReviewApiResponse, DeleteMyReviewApiArg>({
+      query: (queryArg) => ({
+        url: `/plans/${encodeURIComponent(String(queryArg.id))}/reviews/me`,
+        method: 'DELETE',
       }),
     }),
   }),
@@ -230,6 +432,39 @@ export type ListAreasApiArg = {
   creatorId?: string;
   planId?: string[];
 };
+export type RequestSignInCodeApiResponse = /** status 200  */ SignInCodeSentDto;
+export type RequestSignInCodeApiArg = {
+  requestSignInCodeDto: RequestSignInCodeDto;
+};
+export type VerifySignInCodeApiResponse = /** status 200  */ SignInResultDto;
+export type VerifySignInCodeApiArg = {
+  verifySignInCodeDto: VerifySignInCodeDto;
+};
+export type RefreshTokensApiResponse = /** status 200  */ TokensDto;
+export type RefreshTokensApiArg = {
+  refreshTokenDto: RefreshTokenDto;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = {
+  refreshTokenDto: RefreshTokenDto;
+};
+export type GetMeApiResponse = /** status 200  */ UserDto;
+export type GetMeApiArg = void;
+export type UpdateMeApiResponse = /** status 200  */ UserDto;
+export type UpdateMeApiArg = {
+  updateUserDto: UpdateUserDto;
+};
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = void;
+export type RegisterDeviceTokenApiResponse = unknown;
+export type RegisterDeviceTokenApiArg = {
+  token: string;
+  deviceTokenDto: DeviceTokenDto;
+};
+export type DeleteDeviceTokenApiResponse = unknown;
+export type DeleteDeviceTokenApiArg = {
+  token: string;
+};
 export type UploadPhotoApiResponse = /** status 201  */ PhotoDto;
 export type UploadPhotoApiArg = {
   uploadPhotoDto: UploadPhotoDto;
@@ -238,6 +473,110 @@ export type GetPhotoVariantApiResponse = /** status 200  */ Blob;
 export type GetPhotoVariantApiArg = {
   photoKey: string;
   width: number;
+};
+export type ListCollectionsApiResponse = /** status 200  */ CollectionListDto;
+export type ListCollectionsApiArg = void;
+export type CreateCollectionApiResponse = /** status 201  */ CollectionDto;
+export type CreateCollectionApiArg = {
+  collectionNameDto: CollectionNameDto;
+};
+export type RenameCollectionApiResponse = /** status 200  */ CollectionDto;
+export type RenameCollectionApiArg = {
+  id: string;
+  collectionNameDto: CollectionNameDto;
+};
+export type DeleteCollectionApiResponse = unknown;
+export type DeleteCollectionApiArg = {
+  id: string;
+};
+export type ListSavedPlansApiResponse = /** status 200  */ SavedPlanListDto;
+export type ListSavedPlansApiArg = void;
+export type SavePlanToDefaultCollectionApiResponse = /** status 200  */ SavedPlanDto;
+export type SavePlanToDefaultCollectionApiArg = {
+  planId: string;
+  savePlanDto: SavePlanDto;
+};
+export type SavePlanApiResponse = /** status 200  */ SavedPlanDto;
+export type SavePlanApiArg = {
+  id: string;
+  planId: string;
+  savePlanDto: SavePlanDto;
+};
+export type RemoveSavedPlanApiResponse = unknown;
+export type RemoveSavedPlanApiArg = {
+  id: string;
+  planId: string;
+  /** Absent selects the "Any date" row. */
+  occurrenceId?: string;
+};
+export type RecordPlanEventApiResponse = unknown;
+export type RecordPlanEventApiArg = {
+  id: string;
+  planEventDto: PlanEventDto;
+};
+export type GetMyStatsApiResponse = /** status 200  */ CreatorStatsDto;
+export type GetMyStatsApiArg = void;
+export type GetCreatorApiResponse = /** status 200  */ CreatorDto;
+export type GetCreatorApiArg = {
+  id: string;
+};
+export type UpdateMyCreatorApiResponse = /** status 200  */ CreatorDto;
+export type UpdateMyCreatorApiArg = {
+  updateCreatorDto: UpdateCreatorDto;
+};
+export type ListFollowsApiResponse = /** status 200  */ CreatorListDto;
+export type ListFollowsApiArg = void;
+export type FollowCreatorApiResponse = unknown;
+export type FollowCreatorApiArg = {
+  id: string;
+};
+export type UnfollowCreatorApiResponse = unknown;
+export type UnfollowCreatorApiArg = {
+  id: string;
+};
+export type ListBlocksApiResponse = /** status 200  */ AuthorListDto;
+export type ListBlocksApiArg = void;
+export type BlockUserApiResponse = unknown;
+export type BlockUserApiArg = {
+  userId: string;
+};
+export type UnblockUserApiResponse = unknown;
+export type UnblockUserApiArg = {
+  userId: string;
+};
+export type ReportReviewApiResponse = /** status 201  */ CreatedReportDto;
+export type ReportReviewApiArg = {
+  id: string;
+  reportReviewDto: ReportReviewDto;
+};
+export type ResolveReportApiResponse = unknown;
+export type ResolveReportApiArg = {
+  id: string;
+  resolveReportDto: ResolveReportDto;
+};
+export type ListPlanReviewsApiResponse = /** status 200  */ ReviewPageDto;
+export type ListPlanReviewsApiArg = {
+  id: string;
+  /** Defaults to 20. */
+  limit?: number;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+export type ListMyReviewsApiResponse =
+  /** status 200 All of the user's reviews, as one page. */ ReviewPageDto;
+export type ListMyReviewsApiArg = void;
+export type GetMyReviewApiResponse = /** status 200  */ ReviewDto;
+export type GetMyReviewApiArg = {
+  id: string;
+};
+export type WriteMyReviewApiResponse = /** status 200  */ ReviewDto;
+export type WriteMyReviewApiArg = {
+  id: string;
+  writeReviewDto: WriteReviewDto;
+};
+export type DeleteMyReviewApiResponse = unknown;
+export type DeleteMyReviewApiArg = {
+  id: string;
 };
 export type ErrorCode =
   | 'VALIDATION_FAILED'
@@ -509,7 +848,181 @@ export type AreaDto = {
 export type AreaListDto = {
   items: AreaDto[];
 };
+export type SignInCodeSentDto = {
+  /** The wait before another code can be requested. */
+  resendAfterSeconds: number;
+};
+export type RequestSignInCodeDto = {
+  /** Trimmed and lower-cased. */
+  email: string;
+  /** The language of the mail, and of the account if it is new. */
+  locale?: Language;
+};
+export type UserRole = 'member' | 'creator' | 'reviewer';
+export type UserDto = {
+  id: string;
+  email: string;
+  displayName: string | null;
+  role: UserRole;
+  locale: Language;
+  remindersOn: boolean;
+  createdAt: string;
+};
+export type SignInResultDto = {
+  /** A JWT for the Authorization header. */
+  accessToken: string;
+  /** Opaque. Every refresh replaces it. */
+  refreshToken: string;
+  user: UserDto;
+};
+export type VerifySignInCodeDto = {
+  /** Trimmed and lower-cased. */
+  email: string;
+  /** Spaces and hyphens are ignored. */
+  code: string;
+};
+export type TokensDto = {
+  /** A JWT for the Authorization header. */
+  accessToken: string;
+  /** Opaque. Every refresh replaces it. */
+  refreshToken: string;
+};
+export type RefreshTokenDto = {
+  refreshToken: string;
+};
+export type UpdateUserDto = {
+  displayName?: string;
+  locale?: Language;
+  remindersOn?: boolean;
+};
+export type DeviceTokenDto = {
+  /** For example `ios` or `android`. */
+  platform: string;
+};
 export type UploadPhotoDto = {
   /** A JPEG, PNG or WebP image */
   file: Blob;
+};
+export type CollectionDto = {
+  id: string;
+  name: string;
+  /** True for the collection that "Add to app plans" saves into. */
+  isDefault: boolean;
+  /** The number of distinct plans. */
+  planCount: number;
+  createdAt: string;
+};
+export type CollectionListDto = {
+  /** Newest first. */
+  items: CollectionDto[];
+};
+export type CollectionNameDto = {
+  name: string;
+};
+export type SavedPlanDto = {
+  collectionId: string;
+  planId: string;
+  occurrenceId: string | null;
+  reminderId: string | null;
+  savedAt: string;
+};
+export type SavedPlanListDto = {
+  /** Newest first. */
+  items: SavedPlanDto[];
+  /** Each saved plan once, archived ones included, with its saved cancelled occurrences. */
+  plans: PlanDetailDto[];
+};
+export type SavePlanDto = {
+  /** Absent or null means "Any date". */
+  occurrenceId?: string | null;
+  /** Absent keeps the stored value, and null clears it. */
+  reminderId?: string | null;
+};
+export type PlanEvent = 'view' | 'calendarAdd';
+export type PlanEventDto = {
+  event: PlanEvent;
+};
+export type StatCountsDto = {
+  views: number;
+  saves: number;
+  calendarAdds: number;
+};
+export type DayStatsDto = {
+  views: number;
+  saves: number;
+  calendarAdds: number;
+  day: string;
+};
+export type PlanStatsDto = {
+  views: number;
+  saves: number;
+  calendarAdds: number;
+  planId: string;
+  title: string;
+  category: PlanCategory;
+  coverPhoto: PhotoDto | null;
+  /** False for an archived plan. */
+  isAvailable: boolean;
+};
+export type CreatorStatsDto = {
+  totals: StatCountsDto;
+  /** The last 30 days, zero-filled, ending today. */
+  days: DayStatsDto[];
+  /** Published plans, and archived ones with activity in the period; most viewed first. */
+  plans: PlanStatsDto[];
+};
+export type CreatorDto = {
+  /** The creator's user id. */
+  id: string;
+  displayName: string;
+  bio: string;
+  socialLinks: string[];
+  areaFocus: string;
+  followerCount: number;
+  /** Published plans that have not ended. */
+  planCount: number;
+};
+export type UpdateCreatorDto = {
+  bio?: string;
+  socialLinks?: string[];
+};
+export type CreatorListDto = {
+  items: CreatorDto[];
+};
+export type AuthorDto = {
+  id: string;
+  displayName: string;
+};
+export type AuthorListDto = {
+  items: AuthorDto[];
+};
+export type CreatedReportDto = {
+  id: string;
+};
+export type ReportReviewDto = {
+  reason: string;
+};
+export type ReportAction = 'remove' | 'dismiss';
+export type ResolveReportDto = {
+  /** `remove` deletes the review and all its reports; `dismiss` closes this report. */
+  action: ReportAction;
+};
+export type ReviewDto = {
+  id: string;
+  planId: string;
+  author: AuthorDto;
+  rating: number;
+  /** Empty for a rating without text. */
+  text: string;
+  createdAt: string;
+  updatedAt: string;
+};
+export type ReviewPageDto = {
+  /** Newest first. */
+  items: ReviewDto[];
+  nextCursor?: string;
+};
+export type WriteReviewDto = {
+  rating: number;
+  text?: string;
 };
