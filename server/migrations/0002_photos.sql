@@ -2,19 +2,19 @@
 
 CREATE TABLE photos (
   photo_key uuid PRIMARY KEY,
-  -- NULL after the owner's account is deleted. The row outlives the account until its files are
-  -- removed, so an interrupted removal is retried.
-  owner_id uuid REFERENCES users (id) ON DELETE SET NULL,
+  -- NULL marks the photo for deletion. The row is deleted after its files, so an interrupted
+  -- deletion is retried.
+  owner_id uuid REFERENCES users ON DELETE SET NULL,
   -- Pixel dimensions of the largest variant.
   width integer NOT NULL CHECK (width > 0),
   height integer NOT NULL CHECK (height > 0),
   -- Base64.
   thumbhash text NOT NULL,
-  -- The upload, or the latest instant at which a plan or revision is known to have referenced it.
-  last_used_at timestamptz NOT NULL
+  -- NULL while a plan or a revision references the photo.
+  unused_since timestamptz
 );
 
-CREATE INDEX photos_owner_id_index ON photos (owner_id);
+CREATE INDEX photos_owner_id_idx ON photos (owner_id);
 
 -- Down Migration
 
