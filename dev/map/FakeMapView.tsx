@@ -1,0 +1,111 @@
+import { type ReactElement, useEffect, useImperativeHandle, type WheelEvent } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { useLayoutSize } from '@/hooks/map/useLayoutSize';
+import type { MapMarker, MapViewProps } from '@/services/mapView';
+import type { Camera, Size } from '@/utils/geo/camera';
+
+import { hasScenario } from '../scenario';
+import { Basemap } from './Basemap';
+import { panCamera, toScreenPoint, zoomCamera } from './screenProjection';
+import { useFakeCamera } from './useFakeCamera';
+
+const DOUBLE_TAP_DURATION_MS = 250;
+const MAX_TAP_DISTANCE = 8;
+const WHEEL_PIXELS_PER_ZOOM_LEVEL = 300;
+
+/** A stand-in for Mapbox that runs in a browser and on a phone. */
+export function FakeMapView(props: MapViewProps): ReactElement {
+  const { onStatusChange } = props;
+  const { size, onLayout } = useLayoutSize();
+  const hasFailed = hasScenario('tilesFailed');
+
+  useEffect(() => {
+    onStatusChange(hasFailed ? 'failed' : 'ready');
+  }, [hasFailed, onStatusChange]);
+
+  return (
+    <View style={styles.map} onLayout={onLayout}>
+      {size && !hasFailed && <MapCanvas {...props} size={size} />}
+    </View>
+  );
+}
+
+function MapCanvas({
+  ref,
+  initialCamera,
+  markers,
+  onCameraChange,
+  onPress,
+  size,
+}: MapViewProps & { size: Size }): ReactElement {
+  const { camera, updateCamera, animateCamera } = useFakeCamera(initialCamera, onCameraChange);
+  useImperativeHandle(ref, () => ({ moveCamera: animateCamera }));
+
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .averageTouches(true)
+    .minDistance(MAX_TAP_DISTANCE)
+    .onChange(({ changeX, changeY }) =>
+      updateCamera((current) => panCamera(current, { x: -changeX, y: -changeY })),
+    );
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange, focalX: x, focalY: y }) =>
+      updateCamera((current) => zoomCamera(current, size, Math.log2(scaleChange), { x, y })),
+    );
+  const doubleTap = Gesture.Tap()
+    .runOnJS(true)
+    .numberOfTaps(2)
+    .onStart((focus) => animateCamera(zoomCamera(camera, size, 1, focus), DOUBLE_TAP_DURATION_MS));
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(MAX_TAP_DISTANCE)
+    .onStart(() => onPress?.());
+
+  // React Native's types omit onWheel: the browser's View forwards it, and a phone's ignores it.
+  const browserProps = {
+    onWheel({ currentTarget, clientX, clientY, deltaY }: WheelEvent): void {
+      const { left, top } = currentTarget.getBoundingClientRect();
+      const focus = { x: clientX - left, y: clientY - top };
+      const zoomDelta = -deltaY / WHEEL_PIXELS_PER_ZOOM_LEVEL;
+      updateCamera((current) => zoomCamera(current, size, zoomDelta, focus));
+    },
+  };
+
+  return (
+    <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
+      <View collapsable={false} style={StyleSheet.absoluteFill} {...browserProps}>
+        <GestureDetector gesture={Gesture.Simultaneous(doubleTap, tap)}>
+          <View testID="basemap" collapsable={false} style={StyleSheet.absoluteFill}>
+            <Basemap camera={camera} size={size} />
+          </View>
+        </GestureDetector>
+        {markers.map((marker) => (
+          <View key={marker.id} style={getMarkerStyle(marker, camera, size)}>
+            {marker.element}
+          </View>
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
+
+function getMarkerStyle(marker: MapMarker, camera: Camera, size: Size): ViewStyle {
+  const { x, y } = toScreenPoint(marker.position, camera, size);
+  return {
+    position: 'absolute',
+    zIndex: marker.isSelected ? 1 : 0,
+    transform: [
+      { translateX: Math.round(x) },
+      { translateY: Math.round(y) },
+      { translateX: `${-100 * marker.anchor.x}%` },
+      { translateY: `${-100 * marker.anchor.y}%` },
+    ],
+  };
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,20 @@
+import { LIMITS } from './contract.generated';
+
+/** Plaça de l'Ajuntament. */
+export const CITY_CENTER = { lat: 39.4699, lon: -0.3763 };
+
+/** The bounds in which a plan can lie, and in which the camera stays. */
+export const CITY_BOUNDS = {
+  west: LIMITS.minLongitude,
+  south: LIMITS.minLatitude,
+  east: LIMITS.maxLongitude,
+  north: LIMITS.maxLatitude,
+};
+
+/** From the old town to the beaches: what the map shows first. */
+export const CITY_CORE_BOUNDS = { west: -0.388, south: 39.45, east: -0.327, north: 39.49 };
+
+export const MIN_ZOOM = 10;
+export const MAX_ZOOM = 18;
+export const NEIGHBOURHOOD_ZOOM = 14;
+export const STREET_ZOOM = 15;

@@ -1,0 +1,55 @@
+import Supercluster from 'supercluster';
+
+import { MAX_ZOOM, MIN_ZOOM } from '@/constants/map';
+import type { PlanPinDto } from '@/store/api/api.generated';
+import { type Bounds, toBoundingBox } from '@/utils/geo/bounds';
+
+import { createPinGroup, mergePinGroups, type PinGroup } from './pinGroup';
+
+/**
+ * In points. It is smaller than any marker: the index only reduces the number of groups whose
+ * rectangles have to be compared.
+ */
+const CLUSTER_RADIUS = 24;
+
+interface GroupProperties<Pin extends PlanPinDto> {
+  group: PinGroup<Pin>;
+}
+
+export type PinIndex<Pin extends PlanPinDto> = Supercluster<
+  GroupProperties<Pin>,
+  GroupProperties<Pin>
+>;
+
+export function buildPinIndex<Pin extends PlanPinDto>(pins: readonly Pin[]): PinIndex<Pin> {
+  const index: PinIndex<Pin> = new Supercluster({
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    radius: CLUSTER_RADIUS,
+    reduce: (accumulated, { group }) => {
+      accumulated.group = mergePinGroups(accumulated.group, group);
+    },
+  });
+  return index.load(
+    pins.map((pin) => ({
+      type: 'Feature',
+      geometry: { type: 'Point', coordinates: [pin.lon, pin.lat] },
+      properties: { group: createPinGroup(pin) },
+    })),
+  );
+}
+
+/**
+ * Returns the groups in `bounds`, largest first. Their order does not depend on `bounds`, so
+ * they merge in the same way after a pan.
+ */
+export function findPinGroups<Pin extends PlanPinDto>(
+  index: PinIndex<Pin>,
+  bounds: Bounds,
+  zoom: number,
+): PinGroup<Pin>[] {
+  return index
+    .getClusters(toBoundingBox(bounds), zoom)
+    .map(({ properties }) => properties.group)
+    .sort((a, b) => b.pins.length - a.pins.length || a.lat - b.lat || a.lon - b.lon);
+}
