@@ -3,6 +3,7 @@ import type { Language } from '@/i18n/language';
 
 import {
   createMadridMoment,
+  DAY_MS,
   getDayDifference,
   getMadridDay,
   getMadridTime,
@@ -67,11 +68,7 @@ export function isYearRequired(day: string, now: Instant): boolean {
 }
 
 /** Returns "today" or "tomorrow" in lower case, or undefined for any other day. */
-export function getRelativeDayName(
-  day: string,
-  now: Instant,
-  language: Language,
-): string | undefined {
+function getRelativeDayName(day: string, now: Instant, language: Language): string | undefined {
   const t = i18n.getFixedT(language);
   const dayOffset = getDayDifference(getMadridDay(now), day);
   return [t('dates.today'), t('dates.tomorrow')][dayOffset];
@@ -122,6 +119,13 @@ export function formatInlineDay(day: string, now: Instant, language: Language): 
   );
 }
 
+/** "tomorrow" or "Mon" for a day in the coming week, for use inside a sentence. */
+export function formatInlineWeekday(day: string, now: Instant, language: Language): string {
+  return (
+    getRelativeDayName(day, now, language) ?? formatUncapitalizedDay(day, 'shortWeekday', language)
+  );
+}
+
 /** "at 15:15", "from 15:15" or "until 15:15", for use inside a sentence. */
 export function formatInlineTime(
   instant: Instant,
@@ -138,4 +142,15 @@ export function formatInlineTime(
 export function formatInlineDateTime(instant: Instant, now: Instant, language: Language): string {
   const day = formatInlineDay(getMadridDay(instant), now, language);
   return `${day} ${formatInlineTime(instant, 'at', language)}`;
+}
+
+/** "until 02:00" when endsAt is less than 24 hours after now, otherwise "until Sun 24 Jan". */
+export function formatInlineEnd(endsAt: Instant, now: Instant, language: Language): string {
+  const t = i18n.getFixedT(language);
+  const endTime = new Date(endsAt).getTime();
+  if (endTime - new Date(now).getTime() < DAY_MS) {
+    return formatInlineTime(endsAt, 'until', language);
+  }
+  // endsAt is excluded, so an end at midnight belongs to the previous day.
+  return t('dates.untilDay', { day: formatShortDay(getMadridDay(endTime - 1), now, language) });
 }

@@ -1,19 +1,15 @@
 import { i18n } from '@/i18n/i18n';
 import type { Language } from '@/i18n/language';
+import { formatDecimal, NO_BREAK_SPACE } from '@/utils/numbers/formatNumbers';
 
 export interface Price {
   priceMin: number;
   priceMax?: number | null;
 }
 
-const NO_BREAK_SPACE = '\u00A0';
-const DECIMAL_SEPARATORS: Record<Language, string> = { en: '.', es: ',', ca: ',' };
-
 /** "12" or "6.50": cents appear only when amount has them. */
 export function formatAmount(amount: number, language: Language): string {
-  return Number.isInteger(amount)
-    ? String(amount)
-    : amount.toFixed(2).replace('.', DECIMAL_SEPARATORS[language]);
+  return formatDecimal(amount, Number.isInteger(amount) ? 0 : 2, language);
 }
 
 export function formatEuros(amount: number, language: Language): string {

@@ -14,6 +14,7 @@ export const plan: Translations['plan'] = {
   schedule: {
     onNow: 'En curs',
     ended: 'Finalitzat',
+    previousNight: '{{time}} de la nit anterior',
   },
   hours: {
     title: 'Horari',

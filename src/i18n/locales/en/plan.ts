@@ -12,6 +12,7 @@ export const plan = {
   schedule: {
     onNow: 'On now',
     ended: 'Ended',
+    previousNight: '{{time}} the night before',
   },
   hours: {
     title: 'Opening hours',

@@ -14,6 +14,7 @@ export const plan: Translations['plan'] = {
   schedule: {
     onNow: 'En curso',
     ended: 'Finalizado',
+    previousNight: '{{time}} de la noche anterior',
   },
   hours: {
     title: 'Horario',

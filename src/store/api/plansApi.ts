@@ -1,0 +1,60 @@
+import type { RootState } from '@/store/storeTypes';
+
+import {
+  generatedApi,
+  type ListPlansApiArg,
+  type PlanPageDto,
+  type PlanSummaryDto,
+} from './api.generated';
+
+export type PlanListFilters = Omit<ListPlansApiArg, 'cursor'>;
+
+// Invalidating 'PlanList' refetches the lists, and invalidating 'Plan' the details as well.
+const LIST_TAGS = ['PlanList', 'Plan'] as const;
+
+export const plansApi = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      countPlans: { providesTags: LIST_TAGS },
+      listPlanPins: { providesTags: LIST_TAGS },
+      listAreas: { providesTags: LIST_TAGS },
+      getPlanCalendar: { providesTags: LIST_TAGS },
+      getPlan: { providesTags: (_plan, _error, { id }) => [{ type: 'Plan', id }] },
+    },
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listPlanPages: build.infiniteQuery<PlanPageDto, PlanListFilters, string | null>({
+        infiniteQueryOptions: {
+          initialPageParam: null,
+          getNextPageParam: (lastPage) => lastPage.nextCursor,
+        },
+        query: ({ queryArg, pageParam }) => ({
+          url: '/plans',
+          params: { ...queryArg, cursor: pageParam ?? undefined },
+        }),
+        providesTags: LIST_TAGS,
+      }),
+    }),
+  });
+
+export const {
+  useCountPlansQuery,
+  useGetPlanCalendarQuery,
+  useGetPlanQuery,
+  useListAreasQuery,
+  useListPlanPagesInfiniteQuery,
+  useListPlanPinsQuery,
+} = plansApi;
+
+/** Finds planId in any loaded list. */
+export function selectCachedPlanSummary(
+  state: RootState,
+  planId: string,
+): PlanSummaryDto | undefined {
+  return plansApi.util
+    .selectCachedArgsForQuery(state, 'listPlanPages')
+    .flatMap((filters) => plansApi.endpoints.listPlanPages.select(filters)(state).data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((plan) => plan.id === planId);
+}
