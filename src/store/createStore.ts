@@ -1,0 +1,63 @@
+import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { persistStore } from 'redux-persist';
+
+import type { AppServices } from '@/services/appServices';
+import { TokenManager } from '@/services/tokenManager';
+
+import { baseApi } from './api/baseApi';
+import { appStarted } from './lifecycleActions';
+import { addLanguageListeners } from './listeners/languageListeners';
+import { addNetworkListeners } from './listeners/networkListeners';
+import { rootReducer } from './rootReducer';
+import type { StoreServices } from './storeServices';
+import type { AppDispatch, RootState } from './storeTypes';
+
+export interface AppStore extends Store<RootState> {
+  dispatch: AppDispatch;
+  /** Resolves once the persisted slices are loaded and `appStarted` has been dispatched. */
+  rehydration: Promise<void>;
+  /** Stops the store's listeners, requests and timers. */
+  dispose: () => void;
+}
+
+const LISTENER_REGISTRATIONS = [addLanguageListeners, addNetworkListeners];
+
+export function createAppStore(services: AppServices): AppStore {
+  const extra: StoreServices = {
+    ...services,
+    tokenManager: new TokenManager(services.tokenStorage, services.httpClient),
+  };
+
+  const listenerMiddleware = createListenerMiddleware<RootState, AppDispatch, StoreServices>({
+    extra,
+  });
+  for (const addListeners of LISTENER_REGISTRATIONS)
+    addListeners(listenerMiddleware.startListening);
+
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        // These development checks traverse the whole state, thousands of pins included, per action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listenerMiddleware.middleware)
+        .concat(baseApi.middleware),
+  });
+
+  const rehydration = new Promise<void>((resolve) => {
+    persistStore(store, null, () => {
+      store.dispatch(appStarted());
+      resolve();
+    });
+  });
+
+  function dispose(): void {
+    listenerMiddleware.clearListeners();
+    store.dispatch(baseApi.util.resetApiState());
+  }
+
+  return { ...store, rehydration, dispose };
+}

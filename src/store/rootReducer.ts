@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { combineReducers, type Reducer } from '@reduxjs/toolkit';
+import { persistReducer, type PersistState } from 'redux-persist';
+
+import { baseApi } from './api/baseApi';
+import { accountPromptSlice } from './slices/accountPromptSlice';
+import { networkSlice } from './slices/networkSlice';
+import { sessionSlice } from './slices/sessionSlice';
+import { settingsSlice } from './slices/settingsSlice';
+
+/** Stores a slice under its own key, `persist:<name>`, which no cache version affects. */
+function persistSlice<State>(
+  slice: { name: string; reducer: Reducer<State> },
+  excludedFields: (keyof State & string)[] = [],
+): Reducer<State & { _persist: PersistState }> {
+  return persistReducer(
+    // With a timeout, a slow read would rehydrate the initial state and overwrite the stored one.
+    { key: slice.name, storage: AsyncStorage, blacklist: excludedFields, timeout: 0 },
+    slice.reducer,
+  );
+}
+
+export const rootReducer = combineReducers({
+  [baseApi.reducerPath]: baseApi.reducer,
+  accountPrompt: accountPromptSlice.reducer,
+  network: persistSlice(networkSlice, ['isOnline', 'isServerReachable']),
+  session: persistSlice(sessionSlice),
+  settings: persistSlice(settingsSlice, ['deviceLanguage']),
+});

@@ -1,0 +1,30 @@
+import { isAxiosError } from 'axios';
+
+import type { ErrorCode, ErrorDto } from '@/store/api/api.generated';
+
+/** `OFFLINE`: the phone has no connection. `NETWORK_ERROR`: no response came from the API. */
+export type ApiErrorCode = ErrorCode | 'OFFLINE' | 'NETWORK_ERROR';
+
+/** The `error` of every query and mutation. `statusCode` is absent when the API did not respond. */
+export interface ApiError extends Omit<ErrorDto, 'code' | 'statusCode'> {
+  code: ApiErrorCode;
+  statusCode?: number;
+}
+
+export function isApiError(value: unknown): value is ApiError {
+  return typeof value === 'object' && value !== null && 'code' in value && 'message' in value;
+}
+
+export function getErrorCode(error: unknown): ApiErrorCode | undefined {
+  return isApiError(error) ? error.code : undefined;
+}
+
+/** Converts what axios throws. A body that is not an `ErrorDto` comes from a proxy or a portal. */
+export function toApiError(error: unknown): ApiError {
+  if (!isAxiosError<unknown>(error)) return { code: 'INTERNAL_ERROR', message: String(error) };
+
+  const responseBody = error.response?.data;
+  return isApiError(responseBody)
+    ? responseBody
+    : { code: 'NETWORK_ERROR', message: error.message };
+}
