@@ -11,8 +11,8 @@ export interface Theme {
   isDark: boolean;
   colors: Colors;
   categoryColors: CategoryColors;
-  /** Style objects: `card` for content on the background, `floating` for controls over a map. */
-  shadows: Record<'card' | 'floating', { boxShadow: string }>;
+  /** For content on the background, a selected segment, and controls over a map or photo. */
+  shadows: Record<'card' | 'control' | 'floating', { boxShadow: string }>;
 }
 
 export const lightTheme: Theme = {
@@ -21,6 +21,7 @@ export const lightTheme: Theme = {
   categoryColors: lightCategoryColors,
   shadows: {
     card: { boxShadow: '0 1px 2px #17171F0D, 0 2px 10px #17171F0A' },
+    control: { boxShadow: '0 1px 3px #17171F29' },
     floating: { boxShadow: '0 1px 3px #17171F1F, 0 4px 14px #17171F1A' },
   },
 };
@@ -31,6 +32,7 @@ export const darkTheme: Theme = {
   categoryColors: darkCategoryColors,
   shadows: {
     card: { boxShadow: '0 1px 2px #00000033' },
+    control: { boxShadow: '0 1px 3px #00000052' },
     floating: { boxShadow: `0 0 0 1px ${darkColors.border}, 0 4px 14px #00000066` },
   },
 };

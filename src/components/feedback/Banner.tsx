@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { type LabeledAction, TextButton } from '@/components/ui/TextButton';
+import { type IconName, radii, spacing, type Tone, tones, useTheme } from '@/theme';
+
+interface BannerProps {
+  icon: IconName;
+  tone?: Tone;
+  title?: string;
+  message: string;
+  action?: LabeledAction;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({
+  icon,
+  tone = 'neutral',
+  title,
+  message,
+  action,
+  style,
+}: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  const { foreground, background } = tones[tone];
+
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+      <Icon name={icon} size={18} color={foreground} />
+      <View accessible aria-live="polite" style={styles.texts}>
+        {title ? (
+          <Text variant="control" weight="bold" color={foreground}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="label" color={foreground}>
+          {message}
+        </Text>
+      </View>
+      {action && <TextButton {...action} color="text" style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.input,
+  },
+  texts: { flex: 1, gap: spacing.xxs, paddingVertical: 11 },
+  action: { maxWidth: '40%' },
+});

@@ -1,0 +1,102 @@
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
+import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAndroidBack } from '@/hooks/ui/useAndroidBack';
+import { spacing } from '@/theme';
+
+import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './SheetParts';
+
+export const IsInsideSheetContext = createContext(false);
+
+export interface SheetDismissalProps {
+  /** Called when the user dismisses the sheet: by swipe, backdrop press or Android back. */
+  onClose: () => void;
+  isDismissible?: boolean;
+  /** Called in place of `onClose` while `isDismissible` is false, for example to ask first. */
+  onDismissAttempt?: () => void;
+}
+
+interface SheetModalProps extends SheetDismissalProps {
+  title?: string;
+  /** A fixed height. Without it, the sheet is as high as its scrollable's content. */
+  height?: `${number}%`;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet that is presented while it is mounted. Each opening has its own
+ * `BottomSheetModal`, because a `dismiss()` at the wrong moment blocks that instance's later
+ * `present()` calls. The library's portal keeps the last content during the exit animation.
+ */
+export function SheetModal({
+  onClose,
+  isDismissible = true,
+  onDismissAttempt,
+  title,
+  height,
+  children,
+}: SheetModalProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal?.present();
+    return () => modal?.dismiss();
+  }, []);
+
+  function requestClose(): void {
+    if (isDismissible) onClose();
+    else onDismissAttempt?.();
+  }
+
+  function handleDismiss(): void {
+    // The ref is null when the dismissal follows an unmount, which the caller already knows of.
+    if (modalRef.current) onClose();
+  }
+
+  useAndroidBack(requestClose);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      stackBehavior="push"
+      topInset={insets.top + spacing.sm}
+      snapPoints={height && [height]}
+      enableDynamicSizing={!height}
+      enablePanDownToClose={isDismissible}
+      enableBlurKeyboardOnGesture
+      keyboardBlurBehavior="restore"
+      // Leaves horizontal drags to sliders and chip rows.
+      activeOffsetY={[-8, 8]}
+      failOffsetX={[-12, 12]}
+      // By default the library exposes the whole content to screen readers as one element.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      containerComponent={SheetContainer}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      backdropComponent={(backdropProps) => (
+        <SheetBackdrop {...backdropProps} onPress={requestClose} />
+      )}
+      onDismiss={handleDismiss}
+    >
+      <View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={requestClose}
+        style={styles.content}
+      >
+        <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+      </View>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

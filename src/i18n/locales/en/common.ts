@@ -1,0 +1,20 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  choose: 'Choose',
+  clearField: 'Clear “{{label}}”',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  loading: 'Loading',
+  removeItem: 'Remove {{label}}',
+  retry: 'Retry',
+  save: 'Save',
+  undo: 'Undo',
+  crash: {
+    title: 'Something went wrong',
+    message: 'Eixim couldn’t show this screen. Your saved plans are safe.',
+  },
+};
