@@ -14,7 +14,6 @@ import {
   ApiCreatedResponse,
   ApiOkResponse,
   ApiProduces,
-  ApiTags,
 } from '@nestjs/swagger';
 import type { NextFunction, Response } from 'express';
 import { type AuthenticatedUser, CurrentUser } from '../common/access/current-user.decorator';
@@ -34,7 +33,6 @@ import { PhotoUploadInterceptor } from './photo-upload.interceptor';
 
 const VARIANT_HEADERS = { 'Cache-Control': 'public, max-age=31536000, immutable' };
 
-@ApiTags('Media')
 @Controller('media')
 export class MediaController {
   constructor(
