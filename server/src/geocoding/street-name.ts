@@ -1,0 +1,86 @@
+import { isWithinOneEdit } from './spelling';
+import { STREET_TYPES_BY_SPELLING, type StreetType } from './street-types';
+
+export interface StreetName {
+  streetType: StreetType | null;
+  /** Normalized words, without particles and with abbreviations expanded. */
+  words: string[];
+}
+
+export const PARTICLES = 'a al d de del dels e el els en i l la las les los y'.split(' ');
+
+/** Titles and professions, which the street register and its users include inconsistently. */
+const TITLES = new Set(
+  `actor actriu actriz alcalde almirall almirante arquebisbe arzobispo arquitecte arquitecto
+  bisbe obispo cardenal catedratic catedratico compositor cronista doctor doctora don dona
+  enginyer ingeniero escriptor escritor escriptora escritora escultor general gravador grabador
+  historiador mestre maestro mestra maestra metge medico mossen mosen music musico pare padre
+  periodista pintor pintora poeta professor profesor rector`.split(/\s+/),
+);
+
+const ABBREVIATIONS = new Map(
+  Object.entries({
+    arq: 'arquitecte',
+    dr: 'doctor',
+    dra: 'doctora',
+    fco: 'francisco',
+    fdez: 'fernandez',
+    fdo: 'fernando',
+    gral: 'general',
+    hdez: 'hernandez',
+    hnos: 'hermanos',
+    ing: 'ingeniero',
+    ma: 'maria',
+    mtro: 'maestro',
+    ntra: 'nuestra',
+    prof: 'professor',
+    s: 'sant',
+    san: 'sant',
+    sra: 'senora',
+    st: 'sant',
+    sta: 'santa',
+    sto: 'santo',
+    2: 'dos',
+    3: 'tres',
+    9: 'nou',
+  }),
+);
+
+/** A typo in a shorter word often yields another real word. */
+const MIN_MISSPELLED_TYPE_LENGTH = 5;
+
+export function isTitle(word: string): boolean {
+  return TITLES.has(word);
+}
+
+/** Splits normalized words into a correctly spelled leading street type, if any, and the name. */
+export function parseStreetName(words: string[]): StreetName {
+  for (const typeWordCount of [2, 1]) {
+    const streetType = STREET_TYPES_BY_SPELLING.get(words.slice(0, typeWordCount).join(' '));
+    if (streetType) return { streetType, words: getSignificantWords(words.slice(typeWordCount)) };
+  }
+  return { streetType: null, words: getSignificantWords(words) };
+}
+
+/** Returns `parseStreetName(words)` and the readings in which the street type is misspelled. */
+export function listNameReadings(words: string[]): StreetName[] {
+  const streetName = parseStreetName(words);
+  if (streetName.streetType) return [streetName];
+
+  const correctedNames = [...STREET_TYPES_BY_SPELLING].flatMap(([spelling, streetType]) => {
+    const typeWordCount = spelling.split(' ').length;
+    const isMisspelling =
+      spelling.length >= MIN_MISSPELLED_TYPE_LENGTH &&
+      isWithinOneEdit(spelling, words.slice(0, typeWordCount).join(' '));
+    return isMisspelling
+      ? [{ streetType, words: getSignificantWords(words.slice(typeWordCount)) }]
+      : [];
+  });
+  return [streetName, ...correctedNames];
+}
+
+function getSignificantWords(words: string[]): string[] {
+  return words
+    .filter((word) => !PARTICLES.includes(word))
+    .map((word) => ABBREVIATIONS.get(word) ?? word);
+}

@@ -1,0 +1,31 @@
+/** Maps each street type's Valencian name to its normalized spellings and abbreviations. */
+export const STREET_TYPE_SPELLINGS = {
+  Carrer: ['carrer', 'calle', 'c', 'cl', 'cll', 'cr', 'carr'],
+  Avinguda: ['avinguda', 'avenida', 'av', 'avd', 'avda', 'ave', 'avgda'],
+  Plaça: ['placa', 'plaza', 'placeta', 'plazoleta', 'pl', 'plz', 'plza', 'pz', 'pza', 'pca'],
+  Passeig: ['passeig', 'paseo', 'p', 'po', 'pg', 'ps', 'pso'],
+  'Gran Via': ['gran via', 'granvia', 'g via', 'g v', 'gv'],
+  'Camí Vell': ['cami vell', 'camino viejo', 'cv'],
+  'Camí Nou': ['cami nou', 'camino nuevo', 'cn'],
+  'Camí Fondo': ['cami fondo', 'camino hondo', 'ch'],
+  Camí: ['cami', 'camino', 'cm', 'cmno', 'cno'],
+  Carretera: ['carretera', 'ctra', 'crta'],
+  Carrera: ['carrera', 'cra'],
+  Carreró: ['carrero', 'callejon', 'cro'],
+  Passatge: ['passatge', 'pasaje', 'ptge', 'pje', 'psje'],
+  Travessia: ['travessia', 'travesia', 'travessera', 'trav'],
+  Entrada: ['entrada', 'entd'],
+  Partida: ['partida', 'ptda', 'pda'],
+  Senda: ['senda'],
+  Grup: ['grup', 'grupo'],
+  Barri: ['barri', 'barrio'],
+  Lloc: ['lloc', 'lugar'],
+} as const;
+
+export type StreetType = keyof typeof STREET_TYPE_SPELLINGS;
+
+export const STREET_TYPES_BY_SPELLING: ReadonlyMap<string, StreetType> = new Map(
+  Object.entries(STREET_TYPE_SPELLINGS).flatMap(([streetType, spellings]) =>
+    spellings.map((spelling) => [spelling, streetType as StreetType] as const),
+  ),
+);
