@@ -314,6 +314,108 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'DELETE',
       }),
     }),
+    listMyPlans: build.query<ListMyPlansApiResponse, ListMyPlansApiArg>({
+      query: () => ({ url: `/me/plans` }),
+    }),
+    createMyPlan: build.mutation<CreateMyPlanApiResponse, CreateMyPlanApiArg>({
+      query: (queryArg) => ({
+        url: `/me/plans`,
+        method: 'POST',
+        body: queryArg.savePlanDraftDto,
+      }),
+    }),
+    getMyPlan: build.query<GetMyPlanApiResponse, GetMyPlanApiArg>({
+      query: (queryArg) => ({
+        url: `/me/plans/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    saveMyPlan: build.mutation<SaveMyPlanApiResponse, SaveMyPlanApiArg>({
+      query: (queryArg) => ({
+        url: `/me/plans/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PUT',
+        body: queryArg.savePlanDraftDto,
+      }),
+    }),
+    deleteMyPlan: build.mutation<DeleteMyPlanApiResponse, DeleteMyPlanApiArg>({
+      query: (queryArg) => ({
+        url: `/me/plans/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'DELETE',
+      }),
+    }),
+    submitMyPlan: build.mutation<SubmitMyPlanApiResponse, SubmitMyPlanApiArg>({
+      query: (queryArg) => ({
+        url: `/me/plans/${encodeURIComponent(String(queryArg.id))}/submit`,
+        method: 'POST',
+      }),
+    }),
+    discardMyPlanRevision: build.mutation<
+      DiscardMyPlanRevisionApiResponse,
+      DiscardMyPlanRevisionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/plans/${encodeURIComponent(String(queryArg.id))}/revision`,
+        method: 'DELETE',
+      }),
+    }),
+    cancelOccurrence: build.mutation<CancelOccurrenceApiResponse, CancelOccurrenceApiArg>({
+      query: (queryArg) => ({
+        url: `/me/plans/${encodeURIComponent(String(queryArg.id))}/occurrences/${encodeURIComponent(String(queryArg.occurrenceId))}/cancel`,
+        method: 'POST',
+      }),
+    }),
+    createApplication: build.mutation<CreateApplicationApiResponse, CreateApplicationApiArg>({
+      query: (queryArg) => ({
+        url: `/applications`,
+        method: 'POST',
+        body: queryArg.createApplicationDto,
+      }),
+    }),
+    getMyApplication: build.query<GetMyApplicationApiResponse, GetMyApplicationApiArg>({
+      query: () => ({ url: `/me/application` }),
+    }),
+    getReviewQueue: build.query<GetReviewQueueApiResponse, GetReviewQueueApiArg>({
+      query: () => ({ url: `/review-queue` }),
+    }),
+    approveRevision: build.mutation<ApproveRevisionApiResponse, ApproveRevisionApiArg>({
+      query: (queryArg) => ({
+        url: `/review-queue/revisions/${encodeURIComponent(String(queryArg.id))}/approve`,
+        method: 'POST',
+      }),
+    }),
+    rejectRevision: build.mutation<RejectRevisionApiResponse, RejectRevisionApiArg>({
+      query: (queryArg) => ({
+        url: `/review-queue/revisions/${encodeURIComponent(String(queryArg.id))}/reject`,
+        method: 'POST',
+        body: queryArg.moderationReasonDto,
+      }),
+    }),
+    approveApplication: build.mutation<ApproveApplicationApiResponse, ApproveApplicationApiArg>({
+      query: (queryArg) => ({
+        url: `/review-queue/applications/${encodeURIComponent(String(queryArg.id))}/approve`,
+        method: 'POST',
+      }),
+    }),
+    rejectApplication: build.mutation<RejectApplicationApiResponse, RejectApplicationApiArg>({
+      query: (queryArg) => ({
+        url: `/review-queue/applications/${encodeURIComponent(String(queryArg.id))}/reject`,
+        method: 'POST',
+        body: queryArg.moderationReasonDto,
+      }),
+    }),
+    archivePlan: build.mutation<ArchivePlanApiResponse, ArchivePlanApiArg>({
+      query: (queryArg) => ({
+        url: `/plans/${encodeURIComponent(String(queryArg.id))}/archive`,
+        method: 'POST',
+        body: queryArg.moderationReasonDto,
+      }),
+    }),
+    geocodeAddress: build.query<GeocodeAddressApiResponse, GeocodeAddressApiArg>({
+      query: (queryArg) => ({
+        url: `/geocode`,
+        method: 'POST',
+        body: queryArg.geocodeQueryDto,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -577,6 +679,74 @@ export type WriteMyReviewApiArg = {
 export type DeleteMyReviewApiResponse = unknown;
 export type DeleteMyReviewApiArg = {
   id: string;
+};
+export type ListMyPlansApiResponse = /** status 200  */ MyPlanListDto;
+export type ListMyPlansApiArg = void;
+export type CreateMyPlanApiResponse = /** status 201  */ MyPlanDto;
+export type CreateMyPlanApiArg = {
+  savePlanDraftDto: SavePlanDraftDto;
+};
+export type GetMyPlanApiResponse = /** status 200  */ MyPlanDto;
+export type GetMyPlanApiArg = {
+  id: string;
+};
+export type SaveMyPlanApiResponse = /** status 200  */ MyPlanDto;
+export type SaveMyPlanApiArg = {
+  id: string;
+  savePlanDraftDto: SavePlanDraftDto;
+};
+export type DeleteMyPlanApiResponse = unknown;
+export type DeleteMyPlanApiArg = {
+  id: string;
+};
+export type SubmitMyPlanApiResponse = /** status 200  */ MyPlanDto;
+export type SubmitMyPlanApiArg = {
+  id: string;
+};
+export type DiscardMyPlanRevisionApiResponse = unknown;
+export type DiscardMyPlanRevisionApiArg = {
+  id: string;
+};
+export type CancelOccurrenceApiResponse = unknown;
+export type CancelOccurrenceApiArg = {
+  id: string;
+  occurrenceId: string;
+};
+export type CreateApplicationApiResponse = /** status 201  */ ApplicationDto;
+export type CreateApplicationApiArg = {
+  createApplicationDto: CreateApplicationDto;
+};
+export type GetMyApplicationApiResponse =
+  /** status 200 The latest one; 404 if there is none */ ApplicationDto;
+export type GetMyApplicationApiArg = void;
+export type GetReviewQueueApiResponse = /** status 200  */ ReviewQueueDto;
+export type GetReviewQueueApiArg = void;
+export type ApproveRevisionApiResponse = unknown;
+export type ApproveRevisionApiArg = {
+  id: string;
+};
+export type RejectRevisionApiResponse = unknown;
+export type RejectRevisionApiArg = {
+  id: string;
+  moderationReasonDto: ModerationReasonDto;
+};
+export type ApproveApplicationApiResponse = unknown;
+export type ApproveApplicationApiArg = {
+  id: string;
+};
+export type RejectApplicationApiResponse = unknown;
+export type RejectApplicationApiArg = {
+  id: string;
+  moderationReasonDto: ModerationReasonDto;
+};
+export type ArchivePlanApiResponse = unknown;
+export type ArchivePlanApiArg = {
+  id: string;
+  moderationReasonDto: ModerationReasonDto;
+};
+export type GeocodeAddressApiResponse = /** status 200  */ GeocodeResultListDto;
+export type GeocodeAddressApiArg = {
+  geocodeQueryDto: GeocodeQueryDto;
 };
 export type ErrorCode =
   | 'VALIDATION_FAILED'
@@ -1025,4 +1195,136 @@ export type ReviewPageDto = {
 export type WriteReviewDto = {
   rating: number;
   text?: string;
+};
+export type PlanStatus = 'draft' | 'pending' | 'published' | 'rejected' | 'archived';
+export type DraftOccurrenceDto = {
+  id: string;
+  startsAt: string;
+  endsAt: string | null;
+};
+export type MyPlanDto = {
+  id: string;
+  status: PlanStatus;
+  /** A version is public; status may be that of an edit */
+  isLive: boolean;
+  revisionId: string | null;
+  rejectReason: string | null;
+  /** Set if a reviewer archived the plan */
+  archiveReason: string | null;
+  updatedAt: string;
+  title: string | null;
+  category: PlanCategory | null;
+  language: Language | null;
+  body: string | null;
+  recommendation: string | null;
+  photoKeys: string[];
+  /** In the order of photoKeys */
+  photos: PhotoDto[];
+  venueName: string | null;
+  address: string | null;
+  lat: number | null;
+  lon: number | null;
+  area: AreaId | null;
+  priceMin: number | null;
+  priceMax: number | null;
+  websiteUrl: string | null;
+  /** Uncancelled, past ones included */
+  occurrences: DraftOccurrenceDto[];
+  openingHours: OpeningHoursDto[];
+  /** The uncancelled public occurrences */
+  liveOccurrences: OccurrenceDetailDto[];
+};
+export type MyPlanListDto = {
+  /** Most recently updated first */
+  items: MyPlanDto[];
+};
+export type OccurrenceInputDto = {
+  /** Keep it when moving a date; omit it for a new one */
+  id?: string;
+  startsAt: string;
+  endsAt?: string | null;
+};
+export type SavePlanDraftDto = {
+  title?: string | null;
+  category?: PlanCategory | null;
+  language?: Language | null;
+  body?: string | null;
+  recommendation?: string | null;
+  /** The first is the cover */
+  photoKeys?: string[];
+  venueName?: string | null;
+  address?: string | null;
+  lat?: number | null;
+  lon?: number | null;
+  area?: AreaId | null;
+  priceMin?: number | null;
+  priceMax?: number | null;
+  websiteUrl?: string | null;
+  occurrences?: OccurrenceInputDto[];
+  openingHours?: OpeningHoursDto[];
+};
+export type ApplicationStatus = 'pending' | 'approved' | 'rejected';
+export type ApplicationDto = {
+  /** Becomes the display name on approval, or at once if the user has none */
+  name: string;
+  links: string[];
+  pitch: string;
+  areaFocus: string;
+  id: string;
+  status: ApplicationStatus;
+  /** Set if the status is rejected */
+  reason: string | null;
+  createdAt: string;
+};
+export type CreateApplicationDto = {
+  /** Becomes the display name on approval, or at once if the user has none */
+  name: string;
+  links: string[];
+  pitch: string;
+  areaFocus: string;
+};
+export type PendingRevisionDto = {
+  /** The id to approve or reject */
+  id: string;
+  planId: string;
+  submittedAt: string;
+  /** What the public would see after approval */
+  proposedPlan: PlanDetailDto;
+  /** The last approved version, even if archived. Null for a new plan */
+  livePlan: PlanDetailDto | null;
+  /** Set if a reviewer archived the plan */
+  archiveReason: string | null;
+};
+export type ReviewReportDto = {
+  id: string;
+  reason: string;
+  createdAt: string;
+  review: ReviewDto;
+  planTitle: string;
+};
+export type ReviewQueueDto = {
+  /** Soonest start first, then venues */
+  revisions: PendingRevisionDto[];
+  /** Oldest first */
+  applications: ApplicationDto[];
+  reports: ReviewReportDto[];
+};
+export type ModerationReasonDto = {
+  /** Shown to the author */
+  reason: string;
+};
+export type GeocodePrecision = 'address' | 'nearestNumber' | 'street' | 'place';
+export type GeocodeResultDto = {
+  label: string;
+  lat: number;
+  lon: number;
+  area: AreaId;
+  precision: GeocodePrecision;
+};
+export type GeocodeResultListDto = {
+  /** Best first; empty for an unknown street */
+  items: GeocodeResultDto[];
+};
+export type GeocodeQueryDto = {
+  query: string;
 };
