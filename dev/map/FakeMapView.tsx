@@ -17,7 +17,7 @@ const WHEEL_PIXELS_PER_ZOOM_LEVEL = 300;
 
 /** A stand-in for Mapbox that runs in a browser and on a phone. */
 export function FakeMapView(props: MapViewProps): ReactElement {
-  const { onStatusChange } = props;
+  const { isStatic, onStatusChange } = props;
   const { size, onLayout } = useLayoutSize();
   const hasFailed = hasScenario('tilesFailed');
 
@@ -26,7 +26,7 @@ export function FakeMapView(props: MapViewProps): ReactElement {
   }, [hasFailed, onStatusChange]);
 
   return (
-    <View style={styles.map} onLayout={onLayout}>
+    <View style={[styles.map, isStatic && styles.staticMap]} onLayout={onLayout}>
       {size && !hasFailed && <MapCanvas {...props} size={size} />}
     </View>
   );
@@ -108,4 +108,5 @@ function getMarkerStyle(marker: MapMarker, camera: Camera, size: Size): ViewStyl
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden' },
+  staticMap: { pointerEvents: 'none' },
 });

@@ -59,6 +59,7 @@ function MapboxMapView({
   ref,
   initialCamera,
   markers,
+  isStatic = false,
   bottomInset = 0,
   onCameraChange,
   onPress,
@@ -130,6 +131,8 @@ function MapboxMapView({
       style={styles.map}
       styleURL={styleUrl}
       projection="mercator"
+      scrollEnabled={!isStatic}
+      zoomEnabled={!isStatic}
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
@@ -137,7 +140,7 @@ function MapboxMapView({
       attributionPosition={{ right: spacing.sm, bottom: ornamentBottom }}
       // Android: a TextureView is clipped by rounded corners, and a parent must not take the drag.
       surfaceView={false}
-      requestDisallowInterceptTouchEvent
+      requestDisallowInterceptTouchEvent={!isStatic}
       onDidFinishLoadingStyle={() => setLoadedStyleUrl(styleUrl)}
       onDidFinishLoadingMap={handleMapLoaded}
       onCameraChanged={handleCameraChanged}

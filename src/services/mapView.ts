@@ -25,6 +25,8 @@ export interface MapViewProps {
   ref?: Ref<MapViewHandle>;
   initialCamera: Camera;
   markers: readonly MapMarker[];
+  /** A static map ignores gestures, so a drag on it scrolls its parent. */
+  isStatic?: boolean;
   /** Raises the provider's attribution above the bottom safe area. */
   bottomInset?: number;
   /** Called once the camera has come to rest. */

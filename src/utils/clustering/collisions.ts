@@ -1,4 +1,3 @@
-import type { PlanPinDto } from '@/store/api/api.generated';
 import type { Size } from '@/utils/geo/camera';
 import { type Point, projectPosition } from '@/utils/geo/mercator';
 
@@ -13,8 +12,8 @@ export interface Frame {
   bottom: number;
 }
 
-export interface PlacedGroup<Pin extends PlanPinDto> {
-  group: PinGroup<Pin>;
+export interface PlacedGroup {
+  group: PinGroup;
   frame: Frame;
 }
 
@@ -40,15 +39,15 @@ export function hasCollision(first: Frame, second: Frame, gap: number): boolean 
 }
 
 /** Merges `groups` until the markers of all that remain are at least `gap` points apart. */
-export function mergeCollisions<Pin extends PlanPinDto>(
-  groups: readonly PinGroup<Pin>[],
+export function mergeCollisions(
+  groups: readonly PinGroup[],
   zoom: number,
   gap: number,
   labelOptions: LabelOptions,
-): PlacedGroup<Pin>[] {
-  const placedGroups: PlacedGroup<Pin>[] = [];
+): PlacedGroup[] {
+  const placedGroups: PlacedGroup[] = [];
 
-  function placeGroup(group: PinGroup<Pin>): void {
+  function placeGroup(group: PinGroup): void {
     const frame = getMarkerFrame(group, zoom, labelOptions);
     const index = placedGroups.findIndex((placed) => hasCollision(placed.frame, frame, gap));
     if (index === -1) {

@@ -1,5 +1,4 @@
 import { MAX_ZOOM } from '@/constants/map';
-import type { PlanPinDto } from '@/store/api/api.generated';
 import { getBounds, isInBounds } from '@/utils/geo/bounds';
 import {
   type Camera,
@@ -30,8 +29,8 @@ const MERGE_MARGIN = 280;
 /** A tap on a cluster zooms in by at most this many levels, unless it takes more to split it. */
 const EXPANSION_ZOOM_LEVELS = 2;
 
-export interface MarkerLayoutInput<Pin extends PlanPinDto> {
-  index: PinIndex<Pin>;
+export interface MarkerLayoutInput {
+  index: PinIndex;
   camera: Camera;
   viewport: Viewport;
   labelOptions: LabelOptions;
@@ -41,12 +40,12 @@ export interface MarkerLayoutInput<Pin extends PlanPinDto> {
  * Returns one group for each marker to mount, from north to south. No two markers overlap, each
  * pin in view is in exactly one, and there are at most MAX_MARKER_COUNT.
  */
-export function layoutMarkers<Pin extends PlanPinDto>({
+export function layoutMarkers({
   index,
   camera,
   viewport,
   labelOptions,
-}: MarkerLayoutInput<Pin>): PinGroup<Pin>[] {
+}: MarkerLayoutInput): PinGroup[] {
   const { center, zoom } = camera;
   const groups = findPinGroups(index, getVisibleBounds(camera, viewport, MERGE_MARGIN), zoom);
   const visibleBounds = getVisibleBounds(camera, viewport);
@@ -65,14 +64,11 @@ export function layoutMarkers<Pin extends PlanPinDto>({
 }
 
 /** Returns a camera at which `cluster` splits, or null if it is one marker even at MAX_ZOOM. */
-export function findExpansionCamera<Pin extends PlanPinDto>(
-  cluster: PinGroup<Pin>,
-  input: MarkerLayoutInput<Pin>,
-): Camera | null {
+export function findExpansionCamera(cluster: PinGroup, input: MarkerLayoutInput): Camera | null {
   const { viewport } = input;
   const bounds = getBounds(cluster.pins);
   const clusterPins = new Set(cluster.pins);
-  const isWholeCluster = (group: PinGroup<Pin>): boolean =>
+  const isWholeCluster = (group: PinGroup): boolean =>
     group.pins.filter((pin) => clusterPins.has(pin)).length === clusterPins.size;
 
   let { zoom } = input.camera;

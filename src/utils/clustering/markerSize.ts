@@ -19,7 +19,7 @@ export const PIN_METRICS = {
   /** The touch target; the pill and its tail fit in it at the largest font scale. */
   frameHeight: 44,
   height: 30,
-  tailHeight: 6,
+  tailHeight: 5,
   discSize: 22,
   paddingStart: 4,
   paddingEnd: 10,

@@ -3,8 +3,8 @@ import type { PlanCategory, PlanPinDto } from '@/store/api/api.generated';
 import type { Position } from '@/utils/geo/position';
 
 /** The plans of one marker, positioned at their centroid. */
-export interface PinGroup<Pin extends PlanPinDto = PlanPinDto> extends Position {
-  pins: Pin[];
+export interface PinGroup extends Position {
+  pins: PlanPinDto[];
   /** Plan counts, indexed like PLAN_CATEGORIES. */
   categoryCounts: number[];
   priceMin: number;
@@ -16,7 +16,7 @@ export interface CategoryCount {
   count: number;
 }
 
-export function createPinGroup<Pin extends PlanPinDto>(pin: Pin): PinGroup<Pin> {
+export function createPinGroup(pin: PlanPinDto): PinGroup {
   return {
     lat: pin.lat,
     lon: pin.lon,
@@ -27,10 +27,7 @@ export function createPinGroup<Pin extends PlanPinDto>(pin: Pin): PinGroup<Pin> 
   };
 }
 
-export function mergePinGroups<Pin extends PlanPinDto>(
-  first: PinGroup<Pin>,
-  second: PinGroup<Pin>,
-): PinGroup<Pin> {
+export function mergePinGroups(first: PinGroup, second: PinGroup): PinGroup {
   const pins = first.pins.concat(second.pins);
   const secondWeight = second.pins.length / pins.length;
   return {

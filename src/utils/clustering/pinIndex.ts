@@ -12,17 +12,14 @@ import { createPinGroup, mergePinGroups, type PinGroup } from './pinGroup';
  */
 const CLUSTER_RADIUS = 24;
 
-interface GroupProperties<Pin extends PlanPinDto> {
-  group: PinGroup<Pin>;
+interface GroupProperties {
+  group: PinGroup;
 }
 
-export type PinIndex<Pin extends PlanPinDto> = Supercluster<
-  GroupProperties<Pin>,
-  GroupProperties<Pin>
->;
+export type PinIndex = Supercluster<GroupProperties, GroupProperties>;
 
-export function buildPinIndex<Pin extends PlanPinDto>(pins: readonly Pin[]): PinIndex<Pin> {
-  const index: PinIndex<Pin> = new Supercluster({
+export function buildPinIndex(pins: readonly PlanPinDto[]): PinIndex {
+  const index: PinIndex = new Supercluster({
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
     radius: CLUSTER_RADIUS,
@@ -43,11 +40,7 @@ export function buildPinIndex<Pin extends PlanPinDto>(pins: readonly Pin[]): Pin
  * Returns the groups in `bounds`, largest first. Their order does not depend on `bounds`, so
  * they merge in the same way after a pan.
  */
-export function findPinGroups<Pin extends PlanPinDto>(
-  index: PinIndex<Pin>,
-  bounds: Bounds,
-  zoom: number,
-): PinGroup<Pin>[] {
+export function findPinGroups(index: PinIndex, bounds: Bounds, zoom: number): PinGroup[] {
   return index
     .getClusters(toBoundingBox(bounds), zoom)
     .map(({ properties }) => properties.group)
