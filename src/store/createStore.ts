@@ -2,12 +2,16 @@ import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/t
 import { persistStore } from 'redux-persist';
 
 import type { AppServices } from '@/services/appServices';
+import { ResponseCache } from '@/services/responseCache';
 import { TokenManager } from '@/services/tokenManager';
 
 import { baseApi } from './api/baseApi';
 import { appStarted } from './lifecycleActions';
+import { addCacheListeners } from './listeners/cacheListeners';
+import { addCurrentUserListeners } from './listeners/currentUserListeners';
 import { addLanguageListeners } from './listeners/languageListeners';
 import { addNetworkListeners } from './listeners/networkListeners';
+import { addSessionListeners } from './listeners/sessionListeners';
 import { rootReducer } from './rootReducer';
 import type { StoreServices } from './storeServices';
 import type { AppDispatch, RootState } from './storeTypes';
@@ -20,11 +24,18 @@ export interface AppStore extends Store<RootState> {
   dispose: () => void;
 }
 
-const LISTENER_REGISTRATIONS = [addLanguageListeners, addNetworkListeners];
+const LISTENER_REGISTRATIONS = [
+  addSessionListeners,
+  addCurrentUserListeners,
+  addCacheListeners,
+  addLanguageListeners,
+  addNetworkListeners,
+];
 
 export function createAppStore(services: AppServices): AppStore {
   const extra: StoreServices = {
     ...services,
+    responseCache: new ResponseCache(),
     tokenManager: new TokenManager(services.tokenStorage, services.httpClient),
   };
 

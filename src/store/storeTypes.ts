@@ -1,4 +1,5 @@
 import type {
+  ListenerEffectAPI,
   ThunkAction,
   ThunkDispatch,
   TypedStartListening,
@@ -12,3 +13,4 @@ export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, StoreServices, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, StoreServices, UnknownAction>;
 export type AppStartListening = TypedStartListening<RootState, AppDispatch, StoreServices>;
+export type AppListenerApi = ListenerEffectAPI<RootState, AppDispatch, StoreServices>;

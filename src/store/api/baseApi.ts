@@ -7,7 +7,9 @@ export const baseApi = createApi({
   baseQuery: runBaseQuery,
   refetchOnReconnect: true,
   tagTypes: [
+    'CurrentUser',
     'Plan',
+    'PlanList',
     'Collection',
     'SavedPlan',
     'Creator',

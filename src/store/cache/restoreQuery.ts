@@ -1,0 +1,57 @@
+import type { CachePartition } from '@/services/responseCache';
+import { generatedApi, type GetPlanApiArg, type PlanDetailDto } from '@/store/api/api.generated';
+import { baseApi } from '@/store/api/baseApi';
+import { selectCurrentUserId } from '@/store/slices/sessionSlice';
+import type { AppThunk, RootState } from '@/store/storeTypes';
+import { isPlanAbridged } from '@/utils/cache/compactSavedPlans';
+import { getErrorCode } from '@/utils/errors/apiError';
+
+interface CachedQuery {
+  endpointName: string;
+  args: unknown;
+  /** RTK Query's key for the endpoint and its arguments. */
+  cacheKey: string;
+  partition: CachePartition;
+}
+
+/** `baseApi`'s type knows none of the injected endpoints, so their names are widened to string. */
+const patchQueryData = baseApi.util.patchQueryData as (
+  endpointName: string,
+  args: unknown,
+  patches: Parameters<typeof baseApi.util.patchQueryData>[2],
+  shouldUpdateTags: boolean,
+) => AppThunk;
+
+/** The saved plans include their details, so a saved plan is readable even if never opened. */
+function selectSavedPlanDetail(state: RootState, query: CachedQuery): PlanDetailDto | undefined {
+  if (query.endpointName !== 'getPlan') return undefined;
+
+  const { id: planId } = query.args as GetPlanApiArg;
+  const { data: savedPlans } = generatedApi.endpoints.listSavedPlans.select()(state);
+  return savedPlans?.plans.find((plan) => plan.id === planId);
+}
+
+function isAwaitingData(state: RootState, { cacheKey, partition }: CachedQuery): boolean {
+  const queryState = state.api.queries[cacheKey];
+  return (
+    queryState !== undefined &&
+    queryState.data === undefined &&
+    getErrorCode(queryState.error) !== 'NOT_FOUND' &&
+    (partition.userId === null || partition.userId === selectCurrentUserId(state))
+  );
+}
+
+/** Gives a query its cached data without affecting its request, whose response then replaces it. */
+export function restoreQuery(query: CachedQuery): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { responseCache }) => {
+    const cachedData = await responseCache.readResponse(query.partition, query.cacheKey);
+    // The saved plans are refetched on every launch, so their copy is the more recent one.
+    const savedPlan = selectSavedPlanDetail(getState(), query);
+    const value = savedPlan && !isPlanAbridged(savedPlan) ? savedPlan : (cachedData ?? savedPlan);
+
+    if (value !== undefined && isAwaitingData(getState(), query)) {
+      const patch = { op: 'replace' as const, path: [], value };
+      dispatch(patchQueryData(query.endpointName, query.args, [patch], true));
+    }
+  };
+}

@@ -1,0 +1,50 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { compactResponse, getCachePartition } from '@/store/cache/cachePolicy';
+import { restoreQuery } from '@/store/cache/restoreQuery';
+import { appStarted } from '@/store/lifecycleActions';
+import { selectCurrentUserId, signedOut } from '@/store/slices/sessionSlice';
+import type { AppListenerApi, AppStartListening, RootState } from '@/store/storeTypes';
+import { getErrorCode } from '@/utils/errors/apiError';
+
+/** Restores a new query from the disk cache, and writes a query's later changes back to it. */
+async function syncQuery(
+  cacheKey: string,
+  previousState: RootState,
+  { dispatch, extra: { responseCache }, getState }: AppListenerApi,
+): Promise<void> {
+  const query = getState().api.queries[cacheKey];
+  const previousQuery = previousState.api.queries[cacheKey];
+  if (!query?.endpointName || query === previousQuery) return;
+
+  const { endpointName, originalArgs: args, data } = query;
+  const partition = getCachePartition(endpointName, args, selectCurrentUserId(getState()));
+  if (!partition) return;
+
+  const hasResponse = query.fulfilledTimeStamp !== undefined;
+  if (getErrorCode(query.error) === 'NOT_FOUND') {
+    await responseCache.deleteResponse(partition, cacheKey);
+  } else if (hasResponse && data !== previousQuery?.data) {
+    const response = compactResponse(endpointName, data, partition.maxBytes);
+    await responseCache.writeResponse(partition, cacheKey, response);
+  } else if (!previousQuery) {
+    await dispatch(restoreQuery({ endpointName, args, cacheKey, partition }));
+  }
+}
+
+export function addCacheListeners(startListening: AppStartListening): void {
+  startListening({
+    matcher: isAnyOf(appStarted, signedOut),
+    effect: (_action, { extra, getState }) =>
+      extra.responseCache.deleteObsoletePartitions(selectCurrentUserId(getState())),
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) => state.api.queries !== previousState.api.queries,
+    effect: async (_action, listenerApi) => {
+      const previousState = listenerApi.getOriginalState();
+      const cacheKeys = Object.keys(listenerApi.getState().api.queries);
+      await Promise.all(cacheKeys.map((key) => syncQuery(key, previousState, listenerApi)));
+    },
+  });
+}
