@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits';
 import { NumberProperty, TextProperty } from '../validation';
 
-const DEFAULT_PAGE_SIZE = 20;
+export const DEFAULT_PAGE_SIZE = 20;
 const MAX_CURSOR_LENGTH = 500;
 
 export class PageQueryDto {
