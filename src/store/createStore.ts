@@ -10,6 +10,7 @@ import { appStarted } from './lifecycleActions';
 import { addCacheListeners } from './listeners/cacheListeners';
 import { addCurrentUserListeners } from './listeners/currentUserListeners';
 import { addLanguageListeners } from './listeners/languageListeners';
+import { addLocationListeners } from './listeners/locationListeners';
 import { addNetworkListeners } from './listeners/networkListeners';
 import { addSessionListeners } from './listeners/sessionListeners';
 import { rootReducer } from './rootReducer';
@@ -29,6 +30,7 @@ const LISTENER_REGISTRATIONS = [
   addCurrentUserListeners,
   addCacheListeners,
   addLanguageListeners,
+  addLocationListeners,
   addNetworkListeners,
 ];
 

@@ -4,6 +4,7 @@ import { persistReducer, type PersistState } from 'redux-persist';
 
 import { baseApi } from './api/baseApi';
 import { accountPromptSlice } from './slices/accountPromptSlice';
+import { locationSlice } from './slices/locationSlice';
 import { networkSlice } from './slices/networkSlice';
 import { sessionSlice } from './slices/sessionSlice';
 import { settingsSlice } from './slices/settingsSlice';
@@ -23,6 +24,7 @@ function persistSlice<State>(
 export const rootReducer = combineReducers({
   [baseApi.reducerPath]: baseApi.reducer,
   accountPrompt: accountPromptSlice.reducer,
+  location: locationSlice.reducer,
   network: persistSlice(networkSlice, ['isOnline', 'isServerReachable']),
   session: persistSlice(sessionSlice),
   settings: persistSlice(settingsSlice, ['deviceLanguage']),
