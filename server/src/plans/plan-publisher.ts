@@ -59,7 +59,10 @@ export class PlanPublisher {
     return this.livePlansRepository.archivePlan(transaction, planId);
   }
 
-  /** Archives a creator's plans and detaches their photos, ahead of the account's deletion. */
+  /**
+   * Archives a creator's plans and erases their texts and photos, ahead of the account's deletion.
+   * The title, price, address and dates stay for the users who saved a plan.
+   */
   archiveCreatorPlans(transaction: Queryable, creatorId: string): Promise<void> {
     return this.livePlansRepository.archiveCreatorPlans(transaction, creatorId);
   }

@@ -39,19 +39,26 @@ export function buildPlanContent(overrides: Partial<PlanContent> = {}): PlanCont
 }
 
 /** By default the plan has a new creator and, without `openingHours`, one occurrence in 24 hours. */
-export async function createPublishedPlan(
+export async function buildPublication(
   app: INestApplicationContext,
   { planId = randomUUID(), creatorId, ...overrides }: PlanOverrides = {},
-): Promise<PlanDetailDto> {
+): Promise<PlanPublication> {
   const startsAt = new Date(app.get(Clock).getCurrentTime().getTime() + DEFAULT_START_DELAY_MS);
   const occurrences = overrides.openingHours?.length ? [] : [{ startsAt: startsAt.toISOString() }];
-  const publication = {
+  return {
     planId,
     creatorId: creatorId ?? (await createUser(app, { role: 'creator' })).id,
     content: buildPlanContent({ occurrences, ...overrides }),
   };
+}
+
+export async function createPublishedPlan(
+  app: INestApplicationContext,
+  overrides: PlanOverrides = {},
+): Promise<PlanDetailDto> {
+  const publication = await buildPublication(app, overrides);
   await app
     .get(Database)
     .transaction((transaction) => app.get(PlanPublisher).publishPlan(transaction, publication));
-  return app.get(PlanReader).getPublishedPlan(planId);
+  return app.get(PlanReader).getPublishedPlan(publication.planId);
 }

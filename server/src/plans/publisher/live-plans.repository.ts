@@ -102,8 +102,14 @@ export class LivePlansRepository {
 
   async archiveCreatorPlans(transaction: Queryable, creatorId: string): Promise<void> {
     await transaction.query(
-      `UPDATE plans SET status = 'archived', photo_keys = '{}', photos = '[]'
-       WHERE creator_id = $1`,
+      `WITH archived_plans AS (
+         UPDATE plans
+         SET status = 'archived', body = '', recommendation = '', website_url = NULL,
+           photo_keys = '{}', photos = '[]'
+         WHERE creator_id = $1
+         RETURNING id
+       )
+       DELETE FROM plan_search_vectors WHERE plan_id IN (SELECT id FROM archived_plans)`,
       [creatorId],
     );
   }

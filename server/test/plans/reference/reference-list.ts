@@ -1,0 +1,124 @@
+import type { PlanContent } from '../../../src/plans/plan-content';
+import type { PlanQuery } from '../support/plan-fixture';
+import {
+  getEffectiveEnd,
+  isOccurrenceMatch,
+  isVenueMatch,
+  type ReferenceOccurrence,
+} from './reference-dates';
+import { isOpenAt } from './reference-hours';
+
+const EARTH_RADIUS_METERS = 6_371_000;
+const DAY_MS = 24 * 60 * 60_000;
+
+export interface ReferencePlan extends Pick<
+  PlanContent,
+  'title' | 'category' | 'area' | 'lat' | 'lon' | 'priceMin' | 'openingHours'
+> {
+  id: string;
+  publishedAt: number;
+  isArchived: boolean;
+  occurrences: ReferenceOccurrence[];
+}
+
+export interface ReferenceCard {
+  plan: ReferencePlan;
+  occurrence?: ReferenceOccurrence;
+}
+
+type SortKey = (number | string)[];
+
+function sortByKey<Item>(items: Item[], getKey: (item: Item) => SortKey): Item[] {
+  return items.toSorted((left, right) => {
+    const [leftKey, rightKey] = [getKey(left), getKey(right)];
+    const index = leftKey.findIndex((value, keyIndex) => value !== rightKey[keyIndex]);
+    return leftKey[index] < rightKey[index] ? -1 : 1;
+  });
+}
+
+/** The haversine distance in meters. */
+export function getDistance(origin: string, plan: Pick<PlanContent, 'lat' | 'lon'>): number {
+  const degrees = [...origin.split(',').map(Number), plan.lat, plan.lon];
+  const [fromLat, fromLon, toLat, toLon] = degrees.map((angle) => (angle * Math.PI) / 180);
+  const haversine =
+    Math.sin((toLat - fromLat) / 2) ** 2 +
+    Math.cos(fromLat) * Math.cos(toLat) * Math.sin((toLon - fromLon) / 2) ** 2;
+  return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(haversine));
+}
+
+function isInsideBounds(bbox: string, { lat, lon }: ReferencePlan): boolean {
+  const [west, south, east, north] = bbox.split(',').map(Number);
+  return west <= lon && lon <= east && south <= lat && lat <= north;
+}
+
+function containsWords(searchQuery: string, { title }: ReferencePlan): boolean {
+  return searchQuery
+    .split(' ')
+    .every((prefix) => title.split(' ').some((word) => word.startsWith(prefix)));
+}
+
+function hasMatchingAttributes(plan: ReferencePlan, query: PlanQuery, now: number): boolean {
+  return (
+    !plan.isArchived &&
+    (!query.category || query.category.includes(plan.category)) &&
+    (query.pricePreset !== 'free' || plan.priceMin === 0) &&
+    (query.pricePreset !== 'under15' || plan.priceMin < 15) &&
+    (query.maxPrice === undefined || plan.priceMin <= query.maxPrice) &&
+    (!query.openNow || isOpenAt(plan.openingHours, now)) &&
+    (!query.area || plan.area === query.area) &&
+    (!query.origin || getDistance(query.origin, plan) <= 2000) &&
+    (!query.bbox || isInsideBounds(query.bbox, plan)) &&
+    (!query.searchQuery || containsWords(query.searchQuery, plan))
+  );
+}
+
+function findCard(plan: ReferencePlan, query: PlanQuery, now: number): ReferenceCard | undefined {
+  if (plan.openingHours.length > 0) {
+    return isVenueMatch(plan.openingHours, query, now) ? { plan } : undefined;
+  }
+  const matches = sortByKey(plan.occurrences, ({ start, id }) => [start, id]).filter(
+    (occurrence) => !occurrence.isCancelled && isOccurrenceMatch(occurrence, query, now),
+  );
+  const occurrence = matches.find((match) => getEffectiveEnd(match) > now) ?? matches.at(-1);
+  return occurrence && { plan, occurrence };
+}
+
+function getGroupName({ plan, occurrence }: ReferenceCard, now: number): string {
+  if (!occurrence) {
+    return isOpenAt(plan.openingHours, now) ? 'open' : 'closed';
+  }
+  if (getEffectiveEnd(occurrence) <= now) {
+    return 'ended';
+  }
+  return now - occurrence.start > DAY_MS ? 'run' : 'dated';
+}
+
+function sortGroup(cards: ReferenceCard[]): ReferenceCard[] {
+  const sortedCards = sortByKey(cards, ({ plan, occurrence }) => [
+    occurrence?.start ?? plan.publishedAt,
+    plan.id,
+  ]);
+  return cards[0]?.occurrence ? sortedCards : sortedCards.reverse();
+}
+
+/** The rules of the list, applied to each plan in memory. */
+export function listReferenceCards(
+  plans: ReferencePlan[],
+  query: PlanQuery,
+  now: number,
+): ReferenceCard[] {
+  const { origin, sort } = query;
+  const cards = plans
+    .filter((plan) => hasMatchingAttributes(plan, query, now))
+    .flatMap((plan) => findCard(plan, query, now) ?? []);
+  if (origin) {
+    return sortByKey(cards, ({ plan }) => [getDistance(origin, plan), plan.id]);
+  }
+  const groupNames =
+    sort === 'datedFirst'
+      ? ['dated', 'run', 'ended', 'open', 'closed']
+      : ['dated', 'open', 'run', 'closed', 'ended'];
+  return groupNames.flatMap((name) =>
+    sortGroup(cards.filter((card) => getGroupName(card, now) === name)),
+  );
+}
