@@ -12,6 +12,7 @@ import { addCurrentUserListeners } from './listeners/currentUserListeners';
 import { addLanguageListeners } from './listeners/languageListeners';
 import { addLocationListeners } from './listeners/locationListeners';
 import { addNetworkListeners } from './listeners/networkListeners';
+import { addSearchListeners } from './listeners/searchListeners';
 import { addSessionListeners } from './listeners/sessionListeners';
 import { rootReducer } from './rootReducer';
 import type { StoreServices } from './storeServices';
@@ -32,6 +33,7 @@ const LISTENER_REGISTRATIONS = [
   addLanguageListeners,
   addLocationListeners,
   addNetworkListeners,
+  addSearchListeners,
 ];
 
 export function createAppStore(services: AppServices): AppStore {

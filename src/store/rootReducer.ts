@@ -4,6 +4,7 @@ import { persistReducer, type PersistState } from 'redux-persist';
 
 import { baseApi } from './api/baseApi';
 import { accountPromptSlice } from './slices/accountPromptSlice';
+import { filtersSlice } from './slices/filtersSlice';
 import { locationSlice } from './slices/locationSlice';
 import { networkSlice } from './slices/networkSlice';
 import { sessionSlice } from './slices/sessionSlice';
@@ -24,6 +25,7 @@ function persistSlice<State>(
 export const rootReducer = combineReducers({
   [baseApi.reducerPath]: baseApi.reducer,
   accountPrompt: accountPromptSlice.reducer,
+  filters: filtersSlice.reducer,
   location: locationSlice.reducer,
   network: persistSlice(networkSlice, ['isOnline', 'isServerReachable']),
   session: persistSlice(sessionSlice),

@@ -22,6 +22,8 @@ export const lightColors = {
   cautionTint: '#FFF3D9',
   critical: '#BE1D2D',
   criticalTint: '#FDEBEC',
+  /** The user's dot on the map. */
+  userPosition: '#1A6FEB',
   skeleton: '#E9E9EF',
   switchThumb: '#FFFFFF',
   /** Behind sheets and dialogs. */
@@ -57,6 +59,7 @@ export const darkColors: Colors = {
   cautionTint: '#362A10',
   critical: '#FF8C94',
   criticalTint: '#3C191D',
+  userPosition: '#5AA2FF',
   skeleton: '#2C2C36',
   backdrop: '#000000A6',
 };

@@ -5,6 +5,7 @@ import { type ColorName, type IconName, radii, sizes, type Theme, useStyles } fr
 
 import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
 export interface IconButtonProps {
@@ -15,6 +16,8 @@ export interface IconButtonProps {
   variant?: 'outlined' | 'floating' | 'plain';
   color?: ColorName;
   badgeCount?: number;
+  /** Shows a spinner in place of the icon and ignores presses. */
+  isLoading?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -25,6 +28,8 @@ export function IconButton({
   variant = 'outlined',
   color,
   badgeCount = 0,
+  isLoading = false,
+  disabled = false,
   style,
   ...touchableProps
 }: IconButtonProps): ReactElement {
@@ -33,10 +38,12 @@ export function IconButton({
   return (
     <Touchable
       {...touchableProps}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
       onPress={() => onPress()}
       style={[styles.button, variant !== 'plain' && styles[variant], style]}
     >
-      <Icon name={icon} color={color} />
+      {isLoading ? <Spinner /> : <Icon name={icon} color={color} />}
       <CountBadge count={badgeCount} />
     </Touchable>
   );

@@ -35,7 +35,9 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => {
+              if (!isSelected) onChange(option.value);
+            }}
             style={styles.touchTarget}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>

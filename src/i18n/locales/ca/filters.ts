@@ -1,0 +1,38 @@
+import type { Translations } from '../en';
+
+export const filters: Translations['filters'] = {
+  title: 'Filtres',
+  activeCount_one: 'Filtres, {{count}} actiu',
+  activeCount_other: 'Filtres, {{count}} actius',
+  reset: 'Restablix',
+  datePresets: {
+    today: 'Hui',
+    weekend: 'Cap de setmana',
+  },
+  nearMe: 'A prop',
+  price: 'Preu',
+  priceOptions: {
+    any: 'Tots',
+    free: 'Gratis',
+    under15: 'Menys de 15\u00A0€',
+    custom: 'Altre',
+  },
+  anyPrice: 'Qualsevol preu',
+  upToPrice: 'Fins a {{price}}',
+  maxPrice: 'Preu màxim',
+  priceUnit: 'euros',
+  category: 'Categoria',
+  dates: 'Dates',
+  startDate: 'Des de',
+  endDate: 'Fins a',
+  addDate: 'Afig data',
+  fromDay: 'Des del dia {{day}}',
+  untilDay: 'Fins al dia {{day}}',
+  openNow: 'Obert ara',
+  quotedSearch: '«{{searchQuery}}»',
+  showPlans: 'Mostra els plans',
+  showPlanCount_one: 'Mostra {{count}} pla',
+  showPlanCount_other: 'Mostra {{count}} plans',
+  noMatches: 'No coincidix cap pla',
+  clear: 'Lleva els filtres',
+};

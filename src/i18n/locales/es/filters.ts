@@ -1,0 +1,38 @@
+import type { Translations } from '../en';
+
+export const filters: Translations['filters'] = {
+  title: 'Filtros',
+  activeCount_one: 'Filtros, {{count}} activo',
+  activeCount_other: 'Filtros, {{count}} activos',
+  reset: 'Restablecer',
+  datePresets: {
+    today: 'Hoy',
+    weekend: 'Finde',
+  },
+  nearMe: 'Cerca',
+  price: 'Precio',
+  priceOptions: {
+    any: 'Todos',
+    free: 'Gratis',
+    under15: 'Menos de 15\u00A0€',
+    custom: 'Otro',
+  },
+  anyPrice: 'Cualquier precio',
+  upToPrice: 'Hasta {{price}}',
+  maxPrice: 'Precio máximo',
+  priceUnit: 'euros',
+  category: 'Categoría',
+  dates: 'Fechas',
+  startDate: 'Desde',
+  endDate: 'Hasta',
+  addDate: 'Añadir fecha',
+  fromDay: 'Desde el {{day}}',
+  untilDay: 'Hasta el {{day}}',
+  openNow: 'Abierto ahora',
+  quotedSearch: '«{{searchQuery}}»',
+  showPlans: 'Ver planes',
+  showPlanCount_one: 'Ver {{count}} plan',
+  showPlanCount_other: 'Ver {{count}} planes',
+  noMatches: 'Ningún plan coincide',
+  clear: 'Quitar filtros',
+};
