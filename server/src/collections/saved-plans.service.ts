@@ -5,6 +5,7 @@ import { ErrorCode } from '../common/errors/error-code';
 import { FieldErrorCode } from '../common/errors/field-error-code';
 import { LIMITS } from '../common/limits';
 import type { Queryable } from '../database/queryable';
+import { PlanNotFoundError } from '../plans/plan-not-found.error';
 import { AccountTransactions } from '../users/account-transactions';
 import { CollectionsService } from './collections.service';
 import type { SavedPlanDto, SavePlanDto } from './dto/saved-plan.dto';
@@ -71,7 +72,7 @@ export class SavedPlansService {
   private async getSaveTarget(transaction: Queryable, key: SavedPlanKey): Promise<SaveTarget> {
     const target = await this.savedPlansRepository.findSaveTarget(transaction, key);
     if (!target) {
-      throw new ApiError(ErrorCode.NOT_FOUND, `No published plan has id ${key.planId}`);
+      throw new PlanNotFoundError(key.planId);
     }
     if (key.occurrenceId && !target.hasOccurrence) {
       const message = `occurrenceId (${key.occurrenceId}) does not belong to plan ${key.planId}`;

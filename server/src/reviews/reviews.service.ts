@@ -5,6 +5,7 @@ import { ErrorCode } from '../common/errors/error-code';
 import type { PageQueryDto } from '../common/pagination/page-query.dto';
 import { Database } from '../database/database';
 import type { Queryable } from '../database/queryable';
+import { PlanNotFoundError } from '../plans/plan-not-found.error';
 import { AccountTransactions } from '../users/account-transactions';
 import type { ReviewDto, ReviewPageDto, WriteReviewDto } from './dto/review.dto';
 import { decodeReviewCursor, encodeReviewCursor } from './review-cursor';
@@ -69,7 +70,7 @@ export class ReviewsService {
   private async requirePublishedPlan(planId: string): Promise<{ creatorId: string }> {
     const creatorId = await this.reviewsRepository.findPlanCreatorId(planId);
     if (!creatorId) {
-      throw new ApiError(ErrorCode.NOT_FOUND, `No published plan has id ${planId}`);
+      throw new PlanNotFoundError(planId);
     }
     return { creatorId };
   }

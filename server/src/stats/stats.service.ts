@@ -1,11 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
-import { ApiError } from '../common/errors/api-error';
-import { ErrorCode } from '../common/errors/error-code';
 import { addDays, getMadridDay } from '../common/madrid-time';
 import { Environment } from '../config/environment';
 import { Database } from '../database/database';
 import { toPhotoDto } from '../media/photo';
+import { PlanNotFoundError } from '../plans/plan-not-found.error';
 import type { CreatorStatsDto, PlanEvent, StatCountsDto } from './dto/stats.dto';
 import { StatsRepository } from './stats.repository';
 
@@ -43,7 +42,7 @@ export class StatsService {
       INCREMENT_BY_EVENT[event],
     );
     if (!isRecorded) {
-      throw new ApiError(ErrorCode.NOT_FOUND, `No published plan has id ${planId}`);
+      throw new PlanNotFoundError(planId);
     }
   }
 
