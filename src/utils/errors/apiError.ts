@@ -19,6 +19,11 @@ export function getErrorCode(error: unknown): ApiErrorCode | undefined {
   return isApiError(error) ? error.code : undefined;
 }
 
+/** Returns the wait that a 429 asks for, and 0 for any other error. */
+export function getRetryAfterSeconds(error: unknown): number {
+  return isApiError(error) ? (error.retryAfterSeconds ?? 0) : 0;
+}
+
 /** Converts what axios throws. A body that is not an `ErrorDto` comes from a proxy or a portal. */
 export function toApiError(error: unknown): ApiError {
   if (!isAxiosError<unknown>(error)) return { code: 'INTERNAL_ERROR', message: String(error) };

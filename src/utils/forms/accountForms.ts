@@ -11,8 +11,12 @@ import type {
 
 import { TextRule } from './fieldRules';
 
+export function normalizeEmail(email: string): string {
+  return email.trim().toLowerCase();
+}
+
 export class EmailForm implements RequestSignInCodeDto {
-  @Transform(({ value }) => String(value).trim().toLowerCase())
+  @Transform(({ value }) => normalizeEmail(String(value)))
   @IsEmail({}, { message: () => i18n.t('errors.fields.INVALID_EMAIL') })
   email = '';
 }

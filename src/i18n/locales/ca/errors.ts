@@ -19,6 +19,7 @@ export const errors: Translations['errors'] = {
     SERVICE_UNAVAILABLE: "Eixim no està disponible ara. Prova d'ací a un moment.",
     MAIL_UNAVAILABLE: "No hem pogut enviar el correu. Prova d'ací a un moment.",
     TOO_MANY_REQUESTS: 'Massa intents. Espera un poc i torna a provar.',
+    TOO_MANY_SIGN_IN_ATTEMPTS: 'Massa intents fallits. Demana un codi nou.',
     VALIDATION_FAILED: 'Hi ha dades que no són vàlides. Revisa-les i torna a provar.',
     MALFORMED_REQUEST: 'No ho hem pogut processar. Torna a provar.',
     PAYLOAD_TOO_LARGE: "És massa per a enviar-ho d'una vegada. Acurta-ho i torna a provar.",

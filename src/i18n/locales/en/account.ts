@@ -4,58 +4,61 @@ export const account = {
     save: {
       title: 'Sign in to save this plan',
       message: 'Keep it in a collection of your own and find it again in a tap.',
-      codeMessage: "Enter the code we sent to <email/> and we'll save this plan for you.",
+      codeMessage:
+        "Enter the code we sent to <bold>{{email}}</bold> and we'll save this plan for you.",
     },
     collections: {
       title: 'Keep the plans you love',
       message: 'Sign in to make collections for the weekend, the kids or your next visitors.',
-      codeMessage: 'Enter the code we sent to <email/> to open your collections.',
+      codeMessage: 'Enter the code we sent to <bold>{{email}}</bold> to open your collections.',
     },
     upcoming: {
       title: 'Never miss a plan',
       message: 'Sign in to see your saved plans day by day, with a reminder before each one.',
-      codeMessage: "Enter the code we sent to <email/> to see what's coming up.",
+      codeMessage: "Enter the code we sent to <bold>{{email}}</bold> to see what's coming up.",
     },
     myPlans: {
       title: 'Your month at a glance',
       message: "Sign in to see the plans you've saved on the calendar.",
-      codeMessage: 'Enter the code we sent to <email/> to see your calendar.',
+      codeMessage: 'Enter the code we sent to <bold>{{email}}</bold> to see your calendar.',
     },
     appPlans: {
       title: 'Sign in to add it to your plans',
       message: 'It will be in your Eixim calendar, on any phone you use.',
-      codeMessage: "Enter the code we sent to <email/> and we'll add it to your plans.",
+      codeMessage:
+        "Enter the code we sent to <bold>{{email}}</bold> and we'll add it to your plans.",
     },
     follow: {
       title: 'Sign in to follow creators',
       message: 'Keep the locals whose taste you trust close at hand.',
-      codeMessage: 'Enter the code we sent to <email/> to start following.',
+      codeMessage: 'Enter the code we sent to <bold>{{email}}</bold> to start following.',
     },
     review: {
       title: 'Sign in to write a review',
       message: 'Tell others how it went. Nobody else sees your email.',
-      codeMessage: 'Enter the code we sent to <email/> to write your review.',
+      codeMessage: 'Enter the code we sent to <bold>{{email}}</bold> to write your review.',
     },
     report: {
       title: 'Sign in to report or block',
       message: "Help keep Eixim friendly. The author won't know it was you.",
-      codeMessage: 'Enter the code we sent to <email/> to continue.',
+      codeMessage: 'Enter the code we sent to <bold>{{email}}</bold> to continue.',
     },
     apply: {
       title: 'Sign in to become a creator',
       message: 'Your application and your plans will be kept in your account.',
-      codeMessage: 'Enter the code we sent to <email/> to start your application.',
+      codeMessage: 'Enter the code we sent to <bold>{{email}}</bold> to start your application.',
     },
     profile: {
       title: 'Make València yours',
       message: 'Save plans, get reminders and follow local creators.',
-      codeMessage: "Enter the code we sent to <email/> and you're in.",
+      codeMessage: "Enter the code we sent to <bold>{{email}}</bold> and you're in.",
     },
   },
   email: {
     label: 'Email',
     placeholder: 'name@example.com',
     hint: "No password: we'll email you a code, even if you're new.",
+    enterCode: 'I already have a code',
     submit: 'Send code',
     terms: 'By continuing you accept our <terms>privacy notice and terms</terms>.',
   },
@@ -69,7 +72,7 @@ export const account = {
     resent: "We've sent you a new code",
     changeEmail: 'Change email',
   },
-  rateLimit: 'Too many tries. Try again in {{countdown}}.',
+  rateLimit: 'You can ask for another code in {{countdown}}.',
   displayName: {
     addTitle: 'What should we call you?',
     editTitle: 'Your name',

@@ -16,6 +16,7 @@ export const errors = {
     SERVICE_UNAVAILABLE: 'Eixim is unavailable right now. Try again in a moment.',
     MAIL_UNAVAILABLE: "We couldn't send the email. Try again in a moment.",
     TOO_MANY_REQUESTS: 'Too many tries. Wait a little and try again.',
+    TOO_MANY_SIGN_IN_ATTEMPTS: 'Too many wrong tries. Ask for a new code.',
     VALIDATION_FAILED: "Some details aren't valid. Check them and try again.",
     MALFORMED_REQUEST: "We couldn't process that. Please try again.",
     PAYLOAD_TOO_LARGE: "That's too much to send at once. Shorten it and try again.",

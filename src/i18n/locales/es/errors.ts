@@ -18,6 +18,7 @@ export const errors: Translations['errors'] = {
     SERVICE_UNAVAILABLE: 'Eixim no está disponible ahora. Prueba dentro de un momento.',
     MAIL_UNAVAILABLE: 'No hemos podido enviar el correo. Prueba dentro de un momento.',
     TOO_MANY_REQUESTS: 'Demasiados intentos. Espera un poco y vuelve a probar.',
+    TOO_MANY_SIGN_IN_ATTEMPTS: 'Demasiados intentos fallidos. Pide un código nuevo.',
     VALIDATION_FAILED: 'Hay datos que no son válidos. Revísalos y vuelve a intentarlo.',
     MALFORMED_REQUEST: 'No hemos podido procesarlo. Vuelve a intentarlo.',
     PAYLOAD_TOO_LARGE: 'Es demasiado para enviarlo de una vez. Acórtalo y vuelve a intentarlo.',

@@ -1,0 +1,63 @@
+import { classValidatorResolver } from '@hookform/resolvers/class-validator';
+import type { ClassConstructor } from 'class-transformer';
+import { useRef } from 'react';
+import { useController, useForm, useFormState, type FieldValues } from 'react-hook-form';
+
+interface SingleFieldFormOptions<Model> {
+  model: ClassConstructor<Model>;
+  name: keyof Model & string;
+  defaultValue?: string;
+  /** Receives the validated value. Resolves to the message to show beside the field, if any. */
+  onSubmit: (value: string) => Promise<string | undefined>;
+}
+
+export interface SingleFieldForm {
+  value: string;
+  errorMessage: string | undefined;
+  isSubmitting: boolean;
+  setValue: (value: string) => void;
+  submitForm: () => void;
+}
+
+/** A form with one text field, validated by the rules of `model`. */
+export function useSingleFieldForm<Model extends FieldValues>({
+  model,
+  name,
+  defaultValue = '',
+  onSubmit,
+}: SingleFieldFormOptions<Model>): SingleFieldForm {
+  const { clearErrors, control, handleSubmit, setError } = useForm<FieldValues>({
+    resolver: classValidatorResolver<FieldValues>(model),
+    defaultValues: { [name]: defaultValue },
+    reValidateMode: 'onSubmit',
+  });
+  const { field, fieldState } = useController({ control, name });
+  const { isSubmitting } = useFormState({ control });
+  // `isSubmitting` changes only with the next render, which a double tap can precede.
+  const submissionRef = useRef<Promise<unknown> | null>(null);
+
+  const validateAndSubmit = handleSubmit(async (values) => {
+    const message = await onSubmit(values[name]);
+    if (message) setError(name, { message });
+  });
+
+  function setValue(value: string): void {
+    clearErrors();
+    field.onChange(value);
+  }
+
+  function submitForm(): void {
+    if (submissionRef.current) return;
+    submissionRef.current = validateAndSubmit().finally(() => {
+      submissionRef.current = null;
+    });
+  }
+
+  return {
+    value: field.value,
+    errorMessage: fieldState.error?.message,
+    isSubmitting,
+    setValue,
+    submitForm,
+  };
+}

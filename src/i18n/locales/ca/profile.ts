@@ -1,0 +1,69 @@
+import type { Translations } from '../en';
+
+export const profile: Translations['profile'] = {
+  title: 'Perfil',
+  addName: 'Afig el teu nom',
+  reminders: {
+    title: 'Recordatoris',
+    subtitle: '2 hores abans de cada pla guardat',
+  },
+  reminderRestrictions: {
+    unrequested: {
+      title: 'Permet les notificacions',
+      subtitle: 'Els recordatoris necessiten el teu permís',
+    },
+    denied: {
+      title: 'Notificacions desactivades',
+      subtitle: 'Activa-les en la configuració per a rebre recordatoris',
+    },
+    inexact: {
+      title: 'Poden arribar tard',
+      subtitle: "Permet les alarmes en la configuració per a rebre'ls a temps",
+    },
+  },
+  language: 'Idioma',
+  appearance: 'Aspecte',
+  appearances: {
+    system: 'Sistema',
+    light: 'Clar',
+    dark: 'Fosc',
+  },
+  following: 'Seguint',
+  blocked: 'Persones bloquejades',
+  application: {
+    none: {
+      title: 'Crea els teus plans',
+      subtitle: 'Compartix la València que coneixes',
+    },
+    pending: {
+      title: 'La teua sol·licitud',
+      subtitle: "L'estem revisant",
+    },
+    rejected: {
+      title: 'La teua sol·licitud',
+      subtitle: 'Llig la resposta i torna a provar',
+    },
+  },
+  newPlan: {
+    title: 'Nou pla',
+    subtitle: "Recomana el que més t'agrada",
+  },
+  managePlans: 'Gestiona els plans',
+  creatorPage: 'Pàgina i estadístiques',
+  signOut: {
+    label: 'Tanca la sessió',
+    title: 'Vols tancar la sessió?',
+    message:
+      'Deixaràs de rebre recordatoris en este mòbil. Les teues col·leccions continuaran ací quan tornes.',
+  },
+  deleteAccount: {
+    label: 'Elimina el compte',
+    title: 'Vols eliminar el compte?',
+    message:
+      "S'esborraran el teu correu, el nom, les col·leccions, els recordatoris, les ressenyes, les sol·licituds i a qui seguixes. No es pot desfer.",
+    creatorMessage:
+      "També s'esborraran la teua pàgina, els esborranys i les fotos, i es retiraran els teus plans publicats.",
+    confirm: 'Elimina per sempre',
+    success: "El teu compte s'ha eliminat",
+  },
+};
