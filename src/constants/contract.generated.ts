@@ -160,3 +160,21 @@ export const AREAS = [
     center: { lat: 39.383, lon: -0.333 },
   },
 ] as const;
+
+export const PUBLIC_ROUTES: readonly string[] = [
+  'GET /health',
+  'GET /plans',
+  'GET /plans/count',
+  'GET /plans/pins',
+  'GET /plans/calendar',
+  'GET /plans/{id}',
+  'GET /areas',
+  'POST /auth/code',
+  'POST /auth/verify',
+  'POST /auth/refresh',
+  'POST /auth/sign-out',
+  'GET /media/{photoKey}/{width}.webp',
+  'POST /plans/{id}/stats',
+  'GET /creators/{id}',
+  'GET /plans/{id}/reviews',
+];
