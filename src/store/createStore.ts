@@ -8,11 +8,13 @@ import { TokenManager } from '@/services/tokenManager';
 import { baseApi } from './api/baseApi';
 import { appStarted } from './lifecycleActions';
 import { addCacheListeners } from './listeners/cacheListeners';
+import { addCollectionListeners } from './listeners/collectionListeners';
 import { addCurrentUserListeners } from './listeners/currentUserListeners';
 import { addLanguageListeners } from './listeners/languageListeners';
 import { addLocationListeners } from './listeners/locationListeners';
 import { addNetworkListeners } from './listeners/networkListeners';
 import { addSearchListeners } from './listeners/searchListeners';
+import { addReminderListeners } from './listeners/reminderListeners';
 import { addSessionListeners } from './listeners/sessionListeners';
 import { rootReducer } from './rootReducer';
 import type { StoreServices } from './storeServices';
@@ -33,6 +35,8 @@ const LISTENER_REGISTRATIONS = [
   addLanguageListeners,
   addLocationListeners,
   addNetworkListeners,
+  addCollectionListeners,
+  addReminderListeners,
   addSearchListeners,
 ];
 

@@ -4,9 +4,11 @@ import { persistReducer, type PersistState } from 'redux-persist';
 
 import { baseApi } from './api/baseApi';
 import { accountPromptSlice } from './slices/accountPromptSlice';
+import { collectionPickerSlice } from './slices/collectionPickerSlice';
 import { filtersSlice } from './slices/filtersSlice';
 import { locationSlice } from './slices/locationSlice';
 import { networkSlice } from './slices/networkSlice';
+import { remindersSlice } from './slices/remindersSlice';
 import { sessionSlice } from './slices/sessionSlice';
 import { settingsSlice } from './slices/settingsSlice';
 
@@ -25,9 +27,11 @@ function persistSlice<State>(
 export const rootReducer = combineReducers({
   [baseApi.reducerPath]: baseApi.reducer,
   accountPrompt: accountPromptSlice.reducer,
+  collectionPicker: collectionPickerSlice.reducer,
   filters: filtersSlice.reducer,
   location: locationSlice.reducer,
   network: persistSlice(networkSlice, ['isOnline', 'isServerReachable']),
+  reminders: persistSlice(remindersSlice),
   session: persistSlice(sessionSlice),
   settings: persistSlice(settingsSlice, ['deviceLanguage']),
 });

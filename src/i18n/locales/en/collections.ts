@@ -1,0 +1,78 @@
+export const collections = {
+  title: 'Collections',
+  new: 'New collection',
+  rename: 'Rename',
+  options: 'Collection options',
+  planCount_one: '{{count}} plan',
+  planCount_other: '{{count}} plans',
+  nextDay: 'next {{day}}',
+  saved: 'Saved',
+  savePlan: 'Save {{title}}',
+  savedPlan: 'Saved: {{title}}',
+  removePlan: 'Remove {{title}} from this collection',
+  planRemoved: 'Removed from the collection',
+  addedToAppPlans: 'Added to your plans',
+  view: 'View',
+  anyDate: 'Any date',
+  browsePlans: 'Browse plans',
+  statuses: {
+    cancelled: 'Cancelled',
+    unavailable: 'No longer available',
+  },
+  sections: {
+    upcoming: 'Coming up',
+    venues: 'Places to go any day',
+    past: 'Past and cancelled',
+  },
+  views: {
+    label: 'View',
+    list: 'List',
+    map: 'Map',
+  },
+  form: {
+    name: 'Collection name',
+    placeholder: 'Date nights, With the kids…',
+    create: 'Create',
+  },
+  picker: {
+    title: 'Save to a collection',
+    firstCollection: 'Name your first one to save this plan',
+    createAndSave: 'Create and save',
+    otherDateSaved: 'another date saved',
+  },
+  deletion: {
+    action: 'Delete collection',
+    title: 'Delete “{{name}}”?',
+    message_zero: "It's empty, so you won't lose any plans.",
+    message_one:
+      'Its saved plan and reminder go with it, unless the plan is in another collection too.',
+    message_other:
+      'Its {{count}} saved plans and their reminders go with it, unless they are in another collection too.',
+    done: 'Collection deleted',
+  },
+  empty: {
+    title: 'Keep your plans together',
+    message: 'Make a collection for the weekend, for date nights or for when friends visit.',
+    action: 'Create a collection',
+  },
+  noPlans: {
+    title: 'Nothing saved here yet',
+    message: 'Tap the bookmark on any plan to add it to this collection.',
+  },
+  missing: {
+    title: "We can't find this collection",
+    message: 'It may have been deleted.',
+    action: 'See my collections',
+  },
+  upcoming: {
+    title: 'My upcoming',
+    button: 'Plans',
+    buttonLabel_one: 'Plans, {{count}} upcoming',
+    buttonLabel_other: 'Plans, {{count}} upcoming',
+    next: 'Next: {{date}}',
+    inMinutes: 'in {{minutes}} min',
+    inHours: 'in {{hours}} h',
+    emptyTitle: 'Nothing coming up',
+    emptyMessage: 'Save a plan that has a date and it will show up here.',
+  },
+};

@@ -1,0 +1,65 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { selectSavedPlanList } from '@/store/api/collectionsApi';
+import { appForegrounded, appStarted } from '@/store/lifecycleActions';
+import { selectReminderAccess } from '@/store/slices/remindersSlice';
+import { selectLanguage } from '@/store/slices/settingsSlice';
+import type { AppStartListening } from '@/store/storeTypes';
+import {
+  readSystemAccess,
+  requestReminderPermission,
+  selectAreRemindersOn,
+  syncReminders,
+} from '@/store/thunks/reminderThunks';
+import { planSaved } from '@/store/thunks/savedPlanThunks';
+import { deriveReminders } from '@/utils/reminders/deriveReminders';
+
+const SYNC_INPUT_SELECTORS = [
+  selectSavedPlanList,
+  selectAreRemindersOn,
+  selectReminderAccess,
+  selectLanguage,
+];
+
+const isAppActivation = isAnyOf(appStarted, appForegrounded);
+
+export function addReminderListeners(startListening: AppStartListening): void {
+  let lastSync: Promise<void> = Promise.resolve();
+
+  startListening({
+    predicate: (action, state, previousState) =>
+      isAppActivation(action) ||
+      SYNC_INPUT_SELECTORS.some((select) => select(state) !== select(previousState)),
+    effect: (action, { dispatch, getState, getOriginalState }) => {
+      // Android deletes an app's alarms when it is force-stopped or loses the exact-alarm permission.
+      const shouldRescheduleAll =
+        appStarted.match(action) ||
+        selectReminderAccess(getState()) !== selectReminderAccess(getOriginalState());
+
+      async function runSync(): Promise<void> {
+        await dispatch(readSystemAccess());
+        await dispatch(syncReminders(shouldRescheduleAll));
+      }
+      // Syncs run one at a time, also after a failed one, so that each sees the previous result.
+      lastSync = lastSync.then(runSync, runSync);
+      return lastSync;
+    },
+  });
+
+  // Permission is requested at the first save that needs a reminder.
+  startListening({
+    actionCreator: planSaved,
+    effect: async ({ payload: savedPlan }, { dispatch, getState }) => {
+      const state = getState();
+      if (!selectAreRemindersOn(state) || selectReminderAccess(state) !== 'unrequested') return;
+
+      const plans = selectSavedPlanList(state)?.plans ?? [];
+      const reminders = deriveReminders(
+        { items: [savedPlan], plans },
+        new Date(),
+        selectLanguage(state),
+      );
+      if (reminders.length > 0) await dispatch(requestReminderPermission());
+    },
+  });
+}

@@ -1,0 +1,9 @@
+import { LIMITS } from '@/constants/contract.generated';
+import type { CollectionNameDto } from '@/store/api/api.generated';
+
+import { TextRule } from './fieldRules';
+
+export class CollectionNameModel implements CollectionNameDto {
+  @TextRule({ maxLength: LIMITS.collectionNameLength })
+  name = '';
+}
