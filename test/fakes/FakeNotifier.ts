@@ -10,9 +10,11 @@ export class FakeNotifier implements Notifier {
   readonly calls: { method: keyof Notifier; id?: string }[] = [];
   private readonly notificationsById = new Map<string, PendingNotification>();
 
-  /** The scheduled notifications, earliest first. */
+  /** The scheduled notifications that have not fired yet, earliest first. */
   get pendingNotifications(): PendingNotification[] {
-    return [...this.notificationsById.values()].sort((a, b) => a.at.getTime() - b.at.getTime());
+    return [...this.notificationsById.values()]
+      .filter(({ at }) => at.getTime() > Date.now())
+      .sort((a, b) => a.at.getTime() - b.at.getTime());
   }
 
   async schedule(id: string, at: Date, title: string, details: NotificationDetails): Promise<void> {
