@@ -1,18 +1,10 @@
-import type { PermissionSource } from './permission';
+import type { CalendarEvent } from '@/utils/calendar/calendarEvent';
 
-export interface CalendarEvent {
-  title: string;
-  startsAt: Date;
-  endsAt: Date;
-  timeZone: string;
-  location: string;
-  notes: string;
-  url: string;
-}
+import type { PermissionSource } from './permission';
 
 export type AddEventResult = 'added' | 'alreadyAdded' | 'noWritableCalendar';
 
-export interface DeviceCalendar extends Pick<PermissionSource, 'requestPermission'> {
+export interface DeviceCalendar extends PermissionSource {
   /** Adds `event` unless the calendar already holds it. Requires the permission. */
   addEvent(event: CalendarEvent): Promise<AddEventResult>;
 }

@@ -1,4 +1,5 @@
-import type { AddEventResult, CalendarEvent, DeviceCalendar } from '@/services/deviceCalendar';
+import type { AddEventResult, DeviceCalendar } from '@/services/deviceCalendar';
+import { isSameCalendarEvent, type CalendarEvent } from '@/utils/calendar/calendarEvent';
 
 import { FakePermissionSource } from './FakePermissionSource';
 
@@ -8,11 +9,7 @@ export class FakeDeviceCalendar extends FakePermissionSource implements DeviceCa
 
   async addEvent(event: CalendarEvent): Promise<AddEventResult> {
     if (!this.hasWritableCalendar) return 'noWritableCalendar';
-    const isDuplicate = this.events.some(
-      ({ title, startsAt }) =>
-        title === event.title && startsAt.getTime() === event.startsAt.getTime(),
-    );
-    if (isDuplicate) return 'alreadyAdded';
+    if (this.events.some((other) => isSameCalendarEvent(other, event))) return 'alreadyAdded';
     this.events.push(event);
     return 'added';
   }

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 import { spacing } from '@/theme';
 
 export interface PhotoSize {
@@ -8,8 +9,7 @@ export interface PhotoSize {
 }
 
 const CARD_ASPECT_RATIO = 358 / 176;
-const CAROUSEL_ASPECT_RATIO = 390 / 310;
-const NARROW_WINDOW_WIDTH = 360;
+const CAROUSEL_ASPECT_RATIO = 390 / 302;
 
 export function useCardPhotoSize(): PhotoSize {
   const width = useWindowDimensions().width - 2 * spacing.screen;
@@ -17,11 +17,11 @@ export function useCardPhotoSize(): PhotoSize {
 }
 
 export function useRowPhotoSize(): PhotoSize {
-  const side = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 68 : 84;
+  const side = useIsNarrowWindow() ? 68 : 84;
   return { width: side, height: side };
 }
 
-export function useCarouselPhotoSize(): PhotoSize {
-  const { width } = useWindowDimensions();
+export function useCarouselPhotoSize(horizontalMargin = 0): PhotoSize {
+  const width = useWindowDimensions().width - 2 * horizontalMargin;
   return { width, height: Math.round(width / CAROUSEL_ASPECT_RATIO) };
 }

@@ -45,16 +45,19 @@ export const {
   useListAreasQuery,
   useListPlanPagesInfiniteQuery,
   useListPlanPinsQuery,
+  useRecordPlanEventMutation,
 } = plansApi;
 
-/** Finds planId in any loaded list. */
+/** Finds planId in the loaded lists, preferring a card that shows occurrenceId. */
 export function selectCachedPlanSummary(
   state: RootState,
   planId: string,
+  occurrenceId?: string,
 ): PlanSummaryDto | undefined {
-  return plansApi.util
+  const summaries = plansApi.util
     .selectCachedArgsForQuery(state, 'listPlanPages')
     .flatMap((filters) => plansApi.endpoints.listPlanPages.select(filters)(state).data?.pages ?? [])
     .flatMap((page) => page.items)
-    .find((plan) => plan.id === planId);
+    .filter((plan) => plan.id === planId);
+  return summaries.find((plan) => plan.occurrence?.id === occurrenceId) ?? summaries.at(0);
 }

@@ -119,7 +119,7 @@ export function formatInlineDay(day: string, now: Instant, language: Language): 
   );
 }
 
-/** "tomorrow" or "Mon" for a day in the coming week, for use inside a sentence. */
+/** "today", "tomorrow" or "Mon", for use inside a sentence. */
 export function formatInlineWeekday(day: string, now: Instant, language: Language): string {
   return (
     getRelativeDayName(day, now, language) ?? formatUncapitalizedDay(day, 'shortWeekday', language)

@@ -37,3 +37,21 @@ export function formatOpenStatus(
     ? t('plan.hours.opensToday', { time, count: createMadridMoment(changesAt).hour() })
     : t('plan.hours.opensLater', { time, day: formatInlineWeekday(day, now, language) });
 }
+
+/** "Open now · until 16:30", "Open now" or "Closed · Opens 20:00". */
+export function formatDetailedOpenStatus(
+  openStatus: OpenStatusDto,
+  now: Date,
+  language: Language,
+): string {
+  const t = i18n.getFixedT(language);
+  const { isOpen, changesAt } = openStatus;
+  const stateLabel = isOpen ? t('plan.hours.openNow') : t('plan.hours.closed');
+  if (changesAt === null) {
+    return stateLabel;
+  }
+  const changeLabel = isOpen
+    ? formatInlineEnd(changesAt, now, language)
+    : formatOpenStatus(openStatus, now, language);
+  return `${stateLabel} · ${changeLabel}`;
+}

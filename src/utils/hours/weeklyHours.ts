@@ -7,9 +7,9 @@ import { WEEKDAYS_FROM_MONDAY } from '@/utils/dates/madridTime';
 type HourRange = Pick<OpeningHoursDto, 'opens' | 'closes'>;
 
 export interface WeeklyHoursRow {
+  weekdays: number[];
   weekdaysLabel: string;
   hoursLabel: string;
-  isToday: boolean;
 }
 
 /** "13:00–16:30, 20:00–01:00", "Open all day" or "Closed". */
@@ -41,7 +41,6 @@ export function formatWeekdayHours(
 /** Lists the week from Monday, with consecutive weekdays that have equal hours in one row. */
 export function groupWeeklyHours(
   openingHours: OpeningHoursDto[],
-  currentWeekday: number,
   language: Language,
 ): WeeklyHoursRow[] {
   const groups: { weekdays: number[]; hoursLabel: string }[] = [];
@@ -56,9 +55,9 @@ export function groupWeeklyHours(
   }
 
   return groups.map(({ weekdays, hoursLabel }) => ({
+    weekdays,
     weekdaysLabel: formatWeekdayRange(weekdays, language),
     hoursLabel,
-    isToday: weekdays.includes(currentWeekday),
   }));
 }
 

@@ -33,7 +33,10 @@ export function formatScheduleLabel(
     const dayLabel = formatRelativeDay(dayHours.day, now, language);
     return `${dayLabel} · ${formatHourRanges(dayHours.ranges, language)}`;
   }
-  return currentStatus ? formatOpenStatus(currentStatus, now, language) : t('plan.hours.unknown');
+  if (currentStatus) {
+    return formatOpenStatus(currentStatus, now, language);
+  }
+  return openStatus ? t('plan.hours.unknown') : t('plan.schedule.noDates');
 }
 
 /** The same line under a heading that already names day: "10:00–14:00", "Until Fri 19 Mar". */

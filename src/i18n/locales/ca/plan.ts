@@ -14,6 +14,7 @@ export const plan: Translations['plan'] = {
   schedule: {
     onNow: 'En curs',
     ended: 'Finalitzat',
+    noDates: 'Sense pròximes dates',
     previousNight: '{{time}} de la nit anterior',
   },
   hours: {
@@ -21,7 +22,6 @@ export const plan: Translations['plan'] = {
     open: 'Obert',
     openNow: 'Obert ara',
     closed: 'Tancat',
-    closedNow: 'Tancat ara',
     allDay: 'Obert tot el dia',
     everyDay: 'Tots els dies',
     opensToday_one: 'Obri a la {{time}}',
@@ -42,9 +42,8 @@ export const plan: Translations['plan'] = {
     linkFailed: 'No s’ha pogut obrir l’enllaç.',
     followerCount_one: '{{count}} seguidor',
     followerCount_other: '{{count}} seguidors',
-    endedTitle: 'Este pla ja ha acabat',
-    endedMessage: 'L’última data va ser {{date}}.',
-    dateCancelled: 'Eixa data s’ha cancel·lat. Ací tens les altres.',
+    noUpcomingDates: 'Este pla no té pròximes dates.',
+    dateCancelled: 'La data que has obert s’ha cancel·lat.',
   },
   unavailable: {
     title: 'Ja no està disponible',

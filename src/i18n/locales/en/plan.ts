@@ -12,6 +12,7 @@ export const plan = {
   schedule: {
     onNow: 'On now',
     ended: 'Ended',
+    noDates: 'No upcoming dates',
     previousNight: '{{time}} the night before',
   },
   hours: {
@@ -19,7 +20,6 @@ export const plan = {
     open: 'Open',
     openNow: 'Open now',
     closed: 'Closed',
-    closedNow: 'Closed now',
     allDay: 'Open all day',
     everyDay: 'Every day',
     opensToday_one: 'Opens {{time}}',
@@ -40,9 +40,8 @@ export const plan = {
     linkFailed: "Couldn't open that link.",
     followerCount_one: '{{count}} follower',
     followerCount_other: '{{count}} followers',
-    endedTitle: 'This plan has ended',
-    endedMessage: 'Its last date was {{date}}.',
-    dateCancelled: 'That date was cancelled. Here are the other dates.',
+    noUpcomingDates: 'This plan has no upcoming dates.',
+    dateCancelled: 'The date you opened has been cancelled.',
   },
   unavailable: {
     title: 'No longer available',

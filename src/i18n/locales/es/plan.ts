@@ -14,6 +14,7 @@ export const plan: Translations['plan'] = {
   schedule: {
     onNow: 'En curso',
     ended: 'Finalizado',
+    noDates: 'Sin próximas fechas',
     previousNight: '{{time}} de la noche anterior',
   },
   hours: {
@@ -21,7 +22,6 @@ export const plan: Translations['plan'] = {
     open: 'Abierto',
     openNow: 'Abierto ahora',
     closed: 'Cerrado',
-    closedNow: 'Cerrado ahora',
     allDay: 'Abierto todo el día',
     everyDay: 'Todos los días',
     opensToday_one: 'Abre a la {{time}}',
@@ -42,9 +42,8 @@ export const plan: Translations['plan'] = {
     linkFailed: 'No se ha podido abrir el enlace.',
     followerCount_one: '{{count}} seguidor',
     followerCount_other: '{{count}} seguidores',
-    endedTitle: 'Este plan ya ha terminado',
-    endedMessage: 'La última fecha fue {{date}}.',
-    dateCancelled: 'Esa fecha se ha cancelado. Aquí tienes las demás.',
+    noUpcomingDates: 'Este plan no tiene próximas fechas.',
+    dateCancelled: 'La fecha que has abierto se ha cancelado.',
   },
   unavailable: {
     title: 'Ya no está disponible',

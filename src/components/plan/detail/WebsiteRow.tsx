@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { usePlanLinks } from '@/hooks/plan/usePlanLinks';
+
+export function WebsiteRow({ url }: { url: string }): ReactElement {
+  const { t } = useTranslation();
+  const { openWebsite } = usePlanLinks();
+
+  return (
+    <ListRow
+      role="link"
+      icon="globe-outline"
+      title={t('plan.detail.website')}
+      subtitle={new URL(url).hostname.replace(/^www\./, '')}
+      trailing={<Icon name="open-outline" size={18} color="textSecondary" />}
+      onPress={() => openWebsite(url)}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { useSavedPlans } from '@/hooks/collections/useSavedPlans';
+import type { PlanDetailDto, PlanSummaryDto } from '@/store/api/api.generated';
+import { selectCachedPlanSummary, useGetPlanQuery } from '@/store/api/plansApi';
+import { useAppSelector } from '@/store/hooks';
+import { getErrorCode } from '@/utils/errors/apiError';
+
+import { useRefetchWhenStale } from './useRefetchWhenStale';
+
+export interface PlanDetailState {
+  /** The detail, or until it loads the plan's card from any list. */
+  summary: PlanSummaryDto | undefined;
+  /** The loaded detail, or until it loads the copy among the saved plans. */
+  detail: PlanDetailDto | undefined;
+  isUnavailable: boolean;
+  isInitialOccurrenceCancelled: boolean;
+  error: unknown;
+  refetch: () => Promise<unknown>;
+}
+
+export function usePlanDetail(planId: string, initialOccurrenceId?: string): PlanDetailState {
+  const query = useGetPlanQuery({ id: planId }, { refetchOnMountOrArgChange: true });
+  const { currentData: loadedDetail, isFetching, error, refetch } = query;
+  const savedDetail = useSavedPlans().entries?.find(({ plan }) => plan.id === planId)?.plan;
+  const detail = loadedDetail ?? savedDetail;
+  const summary = useAppSelector(
+    (state) => detail ?? selectCachedPlanSummary(state, planId, initialOccurrenceId),
+  );
+  useRefetchWhenStale(query, loadedDetail && [loadedDetail]);
+
+  // VALIDATION_FAILED is the response to a link with a malformed id.
+  const errorCode = getErrorCode(error);
+  const isUnavailable =
+    errorCode === 'NOT_FOUND' || errorCode === 'VALIDATION_FAILED' || detail?.isAvailable === false;
+
+  // A public detail omits cancelled occurrences, but a cached one may also predate a new occurrence.
+  const initialOccurrence = detail?.occurrences.find(({ id }) => id === initialOccurrenceId);
+  const isOmittedByServer = initialOccurrenceId !== undefined && !isFetching && !error;
+
+  return {
+    summary: isUnavailable ? undefined : summary,
+    detail: isUnavailable ? undefined : detail,
+    isUnavailable,
+    isInitialOccurrenceCancelled: initialOccurrence?.isCancelled ?? isOmittedByServer,
+    error: isFetching ? undefined : error,
+    refetch,
+  };
+}

@@ -1,0 +1,138 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/feedback/Banner';
+import { OfflineBanner } from '@/components/feedback/OfflineBanner';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useCalendarPlans } from '@/hooks/calendar/useCalendarPlans';
+import { useCalendarScope, type CalendarScope } from '@/hooks/calendar/useCalendarScope';
+import { useCalendarSelection } from '@/hooks/calendar/useCalendarSelection';
+import { useListContentStyle } from '@/hooks/ui/useListContentStyle';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
+import type { PlanSummaryDto } from '@/store/api/api.generated';
+import { sizes, spacing } from '@/theme';
+import { getMonth } from '@/utils/calendar/monthGrid';
+
+import { DayHeading } from './DayHeading';
+import { DayListFooter } from './DayListFooter';
+import { DayPlanItem } from './DayPlanItem';
+import { MonthGrid } from './MonthGrid';
+import { MonthHeader } from './MonthHeader';
+
+const SCOPES: CalendarScope[] = ['all', 'saved'];
+const TODAY_BUTTON_CLEARANCE = sizes.touchTarget + spacing.xl;
+
+export function CalendarScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { scope, selectScope } = useCalendarScope();
+  const { today, selectedDay, month, selectDay, selectToday, shiftMonth } = useCalendarSelection();
+  const calendarPlans = useCalendarPlans(scope, selectedDay);
+  const { calendarDays, dayPlans, monthError, loadNextPage, refetch } = calendarPlans;
+  const refreshControlProps = usePullToRefresh(refetch);
+  const contentStyle = useListContentStyle({ isTab: true });
+  const listRef = useRef<FlashListRef<PlanSummaryDto>>(null);
+  useScrollToTop(listRef);
+
+  const firstVenueIndex = dayPlans?.findIndex((plan) => plan.occurrence === null);
+  // When the day's list has failed too, its own error state already offers the retry.
+  const isMonthErrorVisible = Boolean(monthError) && !calendarDays && dayPlans !== undefined;
+
+  function scrollToGrid(): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function handleMonthShift(monthCount: number): void {
+    scrollToGrid();
+    shiftMonth(monthCount);
+  }
+
+  function handleTodayPress(): void {
+    scrollToGrid();
+    selectToday();
+  }
+
+  function browsePlans(): void {
+    if (scope === 'saved') {
+      selectScope('all');
+    } else {
+      navigation.navigate('Tabs', { screen: 'Home' });
+    }
+  }
+
+  return (
+    <Screen isTab header={<MonthHeader month={month} onShiftMonth={handleMonthShift} />}>
+      <FlashList
+        ref={listRef}
+        data={dayPlans ?? []}
+        keyExtractor={(plan) => plan.occurrence?.id ?? plan.id}
+        renderItem={({ item, index }) => (
+          <DayPlanItem
+            plan={item}
+            day={selectedDay}
+            isFirstItem={index === 0}
+            isFirstVenue={index === firstVenueIndex}
+          />
+        )}
+        ListHeaderComponent={
+          <View style={styles.listHeader}>
+            <OfflineBanner />
+            <SegmentedControl
+              aria-label={t('calendar.scopeLabel')}
+              options={SCOPES.map((value) => ({ value, label: t(`calendar.scopes.${value}`) }))}
+              value={scope}
+              onChange={selectScope}
+            />
+            <MonthGrid
+              month={month}
+              today={today}
+              selectedDay={selectedDay}
+              calendarDays={calendarDays}
+              onSelectDay={selectDay}
+              onShiftMonth={shiftMonth}
+            />
+            {isMonthErrorVisible && (
+              <Banner
+                icon="alert-circle-outline"
+                tone="critical"
+                message={t('calendar.monthFailed')}
+                action={{ label: t('common.retry'), onPress: () => void refetch() }}
+              />
+            )}
+            <DayHeading day={selectedDay} calendarDays={calendarDays} />
+          </View>
+        }
+        ListFooterComponent={
+          <DayListFooter calendarPlans={calendarPlans} scope={scope} onBrowse={browsePlans} />
+        }
+        onEndReached={loadNextPage}
+        // Venues recur from day to day, and anchoring on one would scroll the grid away.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={<RefreshControl {...refreshControlProps} />}
+        contentContainerStyle={{ ...contentStyle, paddingBottom: TODAY_BUTTON_CLEARANCE }}
+      />
+      {month !== getMonth(today) && (
+        <View style={styles.todayButton}>
+          <Button
+            label={t('calendar.today')}
+            icon="today-outline"
+            variant="inverse"
+            size="small"
+            isFloating
+            onPress={handleTodayPress}
+          />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: { gap: spacing.md },
+  todayButton: { position: 'absolute', left: spacing.screen, bottom: spacing.md },
+});

@@ -1,0 +1,2 @@
+// moment ships its locale files without type declarations.
+declare module 'moment/locale/*';
