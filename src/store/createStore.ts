@@ -24,8 +24,8 @@ export interface AppStore extends Store<RootState> {
   dispatch: AppDispatch;
   /** Resolves once the persisted slices are loaded and `appStarted` has been dispatched. */
   rehydration: Promise<void>;
-  /** Stops the store's listeners, requests and timers. */
-  dispose: () => void;
+  /** Stops the store's listeners, requests and timers, and writes the pending changes. */
+  dispose: () => Promise<void>;
 }
 
 const LISTENER_REGISTRATIONS = [
@@ -66,16 +66,19 @@ export function createAppStore(services: AppServices): AppStore {
         .concat(baseApi.middleware),
   });
 
+  const persistor = persistStore(store);
   const rehydration = new Promise<void>((resolve) => {
-    persistStore(store, null, () => {
-      store.dispatch(appStarted());
-      resolve();
+    persistor.subscribe(() => {
+      if (persistor.getState().bootstrapped) resolve();
     });
+  }).then(() => {
+    store.dispatch(appStarted());
   });
 
-  function dispose(): void {
+  async function dispose(): Promise<void> {
     listenerMiddleware.clearListeners();
     store.dispatch(baseApi.util.resetApiState());
+    await persistor.flush();
   }
 
   return { ...store, rehydration, dispose };

@@ -30,7 +30,7 @@ export function StoreProvider({ children }: StoreProviderProps): ReactNode {
     return () => {
       appStateSubscription.remove();
       unsubscribeFromNetwork();
-      store.dispose();
+      void store.dispose();
     };
   }, [services]);
 
