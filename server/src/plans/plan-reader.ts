@@ -1,7 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
-import { ApiError } from '../common/errors/api-error';
-import { ErrorCode } from '../common/errors/error-code';
 import { Environment } from '../config/environment';
 import type { Queryable } from '../database/queryable';
 import type { OccurrenceDetailDto } from './dto/occurrence.dto';
@@ -14,6 +12,7 @@ import {
   toPlanContent,
   toPlanDetailDto,
 } from './plan-mappers';
+import { PlanNotFoundError } from './plan-not-found.error';
 
 /** Reads live plans and occurrences by id. */
 @Injectable()
@@ -27,7 +26,7 @@ export class PlanReader {
   async getPublishedPlan(planId: string): Promise<PlanDetailDto> {
     const row = await this.planDetailsRepository.findPlan(planId);
     if (row?.status !== 'published') {
-      throw new ApiError(ErrorCode.NOT_FOUND, `No published plan has the id ${planId}`);
+      throw new PlanNotFoundError(planId);
     }
     return toPlanDetailDto(row, this.createMappingContext());
   }

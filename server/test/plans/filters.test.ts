@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { type PlanQuery, setUpPlanFixture } from './support/plan-fixture';
+import type { PlanQuery } from './support/plan-client';
+import { setUpPlanFixture } from './support/plan-fixture';
 import { buildDailyHours } from './support/schedules';
 
 const fixture = setUpPlanFixture();

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { addDays } from '../../../src/common/madrid-time';
-import type { PlanQuery } from '../support/plan-fixture';
+import type { PlanQuery } from '../support/plan-client';
 import type { ReferenceOccurrence } from './reference-dates';
 import { STEPS_PER_DAY, TIME_STEP_MS, toWallDay } from './reference-hours';
 import type { ReferencePlan } from './reference-list';

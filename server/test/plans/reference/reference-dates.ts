@@ -1,6 +1,6 @@
 import { addDays, getWeekday } from '../../../src/common/madrid-time';
 import type { OpeningHours } from '../../../src/plans/plan-content';
-import type { PlanQuery } from '../support/plan-fixture';
+import type { PlanQuery } from '../support/plan-client';
 import { isOpenAt, listOpenings, toWallDay, toWallTime } from './reference-hours';
 
 /** Further than any generated occurrence. */

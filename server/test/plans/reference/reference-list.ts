@@ -1,5 +1,5 @@
 import type { PlanContent } from '../../../src/plans/plan-content';
-import type { PlanQuery } from '../support/plan-fixture';
+import type { PlanQuery } from '../support/plan-client';
 import {
   getEffectiveEnd,
   isOccurrenceMatch,
