@@ -1,6 +1,8 @@
 import type { AxiosInstance } from 'axios';
 import { jwtDecode } from 'jwt-decode';
 
+import { assertJsonResponse } from '@/utils/errors/apiError';
+
 import type { SessionTokens, TokenStorage } from './tokenStorage';
 
 const EXPIRY_MARGIN_MS = 30_000;
@@ -63,11 +65,13 @@ export class TokenManager {
   }
 
   private async rotateTokens(staleTokens: SessionTokens): Promise<SessionTokens> {
-    const { data: newTokens } = await this.httpClient.post<SessionTokens>('/auth/refresh', {
+    const response = await this.httpClient.post<SessionTokens>('/auth/refresh', {
       refreshToken: staleTokens.refreshToken,
     });
+    assertJsonResponse(response);
+
     const isSessionCurrent = this.tokens === staleTokens;
-    if (isSessionCurrent) await this.setTokens(newTokens);
-    return newTokens;
+    if (isSessionCurrent) await this.setTokens(response.data);
+    return response.data;
   }
 }

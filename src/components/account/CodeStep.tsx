@@ -7,11 +7,11 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { CodeRequest } from '@/hooks/account/useCodeRequest';
 import { useSignInCodeForm } from '@/hooks/account/useSignInCodeForm';
+import { showErrorToast } from '@/services/errorToast';
 import { showToast } from '@/services/toast';
 import type { SignInReason } from '@/store/slices/accountPromptSlice';
 import { spacing } from '@/theme';
 import { formatCountdown } from '@/utils/account/formatCountdown';
-import { getErrorMessage } from '@/utils/errors/errorMessages';
 
 import { CodeInput } from './CodeInput';
 import { SignInHeader } from './SignInHeader';
@@ -36,7 +36,7 @@ export function CodeStep({
   async function resendCode(): Promise<void> {
     const { error } = await sendCode(email);
     if (error) {
-      showToast({ message: getErrorMessage(error, t), tone: 'error' });
+      showErrorToast(error);
       return;
     }
     form.setValue('');

@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native';
 import { TextButton } from '@/components/ui/TextButton';
 import { useRequireOnline } from '@/hooks/account/useRequireOnline';
 import { useConfirm } from '@/hooks/ui/useConfirm';
+import { showErrorToast } from '@/services/errorToast';
 import { showToast } from '@/services/toast';
 import { useDeleteMeMutation } from '@/store/api/accountApi';
 import type { UserRole } from '@/store/api/api.generated';
 import { useAppDispatch } from '@/store/hooks';
 import { signedOut } from '@/store/slices/sessionSlice';
-import { getErrorMessage } from '@/utils/errors/errorMessages';
 
 interface DeleteAccountButtonProps {
   userRole: UserRole;
@@ -36,7 +36,7 @@ export function DeleteAccountButton({ userRole }: DeleteAccountButtonProps): Rea
 
     const { error } = await deleteMe();
     if (error) {
-      showToast({ message: getErrorMessage(error, t), tone: 'error' });
+      showErrorToast(error);
       return;
     }
     dispatch(signedOut('accountDeleted'));

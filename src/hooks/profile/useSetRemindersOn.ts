@@ -1,15 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
 import { useRequireOnline } from '@/hooks/account/useRequireOnline';
-import { showToast } from '@/services/toast';
+import { showErrorToast } from '@/services/errorToast';
 import { useUpdateMeMutation } from '@/store/api/accountApi';
 import { useAppDispatch } from '@/store/hooks';
 import { userUpdated } from '@/store/slices/sessionSlice';
-import { getErrorMessage } from '@/utils/errors/errorMessages';
 
 /** The returned function applies the setting optimistically and rolls it back on failure. */
 export function useSetRemindersOn(userId: string): (remindersOn: boolean) => void {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const requireOnline = useRequireOnline();
   const [updateMe] = useUpdateMeMutation();
@@ -20,7 +16,7 @@ export function useSetRemindersOn(userId: string): (remindersOn: boolean) => voi
     if (!error) return;
 
     dispatch(userUpdated({ id: userId, remindersOn: !remindersOn }));
-    showToast({ message: getErrorMessage(error, t), tone: 'error' });
+    showErrorToast(error);
   }
 
   return (remindersOn) => requireOnline(() => void saveSetting(remindersOn));

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReminderRestrictionBanner } from '@/components/collections/ReminderRestrictionBanner';
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { SignInInvitation } from '@/components/feedback/SignInInvitation';
 import { ReviewQueueRow } from '@/components/moderation/ReviewQueueRow';
@@ -11,7 +12,7 @@ import { CreatorEntries } from '@/components/profile/CreatorEntries';
 import { DeleteAccountButton } from '@/components/profile/DeleteAccountButton';
 import { FollowingRow } from '@/components/profile/FollowingRow';
 import { PreferenceRows } from '@/components/profile/PreferenceRows';
-import { ReminderRows } from '@/components/profile/ReminderRows';
+import { RemindersRow } from '@/components/profile/RemindersRow';
 import { SignOutRow } from '@/components/profile/SignOutRow';
 import { Card } from '@/components/ui/Card';
 import { LargeHeader } from '@/components/ui/LargeHeader';
@@ -45,10 +46,12 @@ export function ProfileScreen(): ReactElement {
       )}
 
       <ListGroup>
-        {user && <ReminderRows user={user} />}
+        {user && <RemindersRow user={user} />}
         <PreferenceRows />
         {user && <FollowingRow />}
       </ListGroup>
+
+      <ReminderRestrictionBanner />
 
       {(!user || user.role === 'member') && <BecomeCreatorCard />}
 

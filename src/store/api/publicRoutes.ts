@@ -1,12 +1,4 @@
-const PUBLIC_ROUTES = [
-  'GET /plans',
-  'GET /plans/{id}',
-  'GET /plans/{id}/reviews',
-  'POST /plans/{id}/stats',
-  'GET /areas',
-  'GET /creators/{id}',
-  'POST /auth/{action}',
-];
+import { PUBLIC_ROUTES } from '@/constants/contract.generated';
 
 const PUBLIC_ROUTE_PATTERNS = PUBLIC_ROUTES.map(
   (route) => new RegExp(`^${route.replace(/\{\w+\}/g, '[^/]+')}$`),

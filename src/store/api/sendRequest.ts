@@ -1,7 +1,7 @@
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 
 import type { StoreServices } from '@/store/storeServices';
-import { toApiError, type ApiError } from '@/utils/errors/apiError';
+import { assertJsonResponse, toApiError, type ApiError } from '@/utils/errors/apiError';
 
 export interface ApiRequest extends Pick<
   AxiosRequestConfig,
@@ -29,6 +29,7 @@ export async function sendRequest(
       // Repeats an array's key (`category=a&category=b`) without brackets.
       paramsSerializer: { indexes: null },
     });
+    assertJsonResponse(response);
     return { data: response.data === '' ? null : response.data };
   } catch (error) {
     return { error: toApiError(error) };

@@ -1,9 +1,7 @@
 import type { CachePartition } from '@/services/responseCache';
-import { generatedApi, type GetPlanApiArg, type PlanDetailDto } from '@/store/api/api.generated';
 import { baseApi } from '@/store/api/baseApi';
 import { selectCurrentUserId } from '@/store/slices/sessionSlice';
 import type { AppThunk, RootState } from '@/store/storeTypes';
-import { isPlanAbridged } from '@/utils/cache/compactSavedPlans';
 import { getErrorCode } from '@/utils/errors/apiError';
 
 interface CachedQuery {
@@ -22,15 +20,6 @@ const patchQueryData = baseApi.util.patchQueryData as (
   shouldUpdateTags: boolean,
 ) => AppThunk;
 
-/** The saved plans include their details, so a saved plan is readable even if never opened. */
-function selectSavedPlanDetail(state: RootState, query: CachedQuery): PlanDetailDto | undefined {
-  if (query.endpointName !== 'getPlan') return undefined;
-
-  const { id: planId } = query.args as GetPlanApiArg;
-  const { data: savedPlans } = generatedApi.endpoints.listSavedPlans.select()(state);
-  return savedPlans?.plans.find((plan) => plan.id === planId);
-}
-
 function isAwaitingData(state: RootState, { cacheKey, partition }: CachedQuery): boolean {
   const queryState = state.api.queries[cacheKey];
   return (
@@ -44,10 +33,7 @@ function isAwaitingData(state: RootState, { cacheKey, partition }: CachedQuery):
 /** Gives a query its cached data without affecting its request, whose response then replaces it. */
 export function restoreQuery(query: CachedQuery): AppThunk<Promise<void>> {
   return async (dispatch, getState, { responseCache }) => {
-    const cachedData = await responseCache.readResponse(query.partition, query.cacheKey);
-    // The saved plans are refetched on every launch, so their copy is the more recent one.
-    const savedPlan = selectSavedPlanDetail(getState(), query);
-    const value = savedPlan && !isPlanAbridged(savedPlan) ? savedPlan : (cachedData ?? savedPlan);
+    const value = await responseCache.readResponse(query.partition, query.cacheKey);
 
     if (value !== undefined && isAwaitingData(getState(), query)) {
       const patch = { op: 'replace' as const, path: [], value };

@@ -26,10 +26,6 @@ function abridgePlan(plan: PlanDetailDto, savedOccurrenceIds: Set<string | null>
   };
 }
 
-export function isPlanAbridged(plan: PlanDetailDto): boolean {
-  return plan.body === '';
-}
-
 /**
  * Reduces the saved plans to at most `maxBytes` of JSON. The least urgent plans are abridged first,
  * and are omitted only if the list exceeds `maxBytes` with every plan abridged.

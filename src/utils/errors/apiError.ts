@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios';
+import { AxiosError, isAxiosError, type AxiosResponse } from 'axios';
 
 import type { ErrorCode, ErrorDto } from '@/store/api/api.generated';
 
@@ -32,4 +32,11 @@ export function toApiError(error: unknown): ApiError {
   return isApiError(responseBody)
     ? responseBody
     : { code: 'NETWORK_ERROR', message: error.message };
+}
+
+/** Throws for a body that axios left as text, such as a captive portal's page with status 200. */
+export function assertJsonResponse({ config, data }: AxiosResponse<unknown>): void {
+  if (typeof data === 'string' && data !== '') {
+    throw new AxiosError(`The response of ${config.url} is not JSON`, AxiosError.ERR_BAD_RESPONSE);
+  }
 }

@@ -7,20 +7,6 @@ export const profile: Translations['profile'] = {
     title: 'Recordatoris',
     subtitle: '2 hores abans de cada pla guardat',
   },
-  reminderRestrictions: {
-    unrequested: {
-      title: 'Permet les notificacions',
-      subtitle: 'Els recordatoris necessiten el teu permís',
-    },
-    denied: {
-      title: 'Notificacions desactivades',
-      subtitle: 'Activa-les en la configuració per a rebre recordatoris',
-    },
-    inexact: {
-      title: 'Poden arribar tard',
-      subtitle: "Permet les alarmes en la configuració per a rebre'ls a temps",
-    },
-  },
   language: 'Idioma',
   appearance: 'Aspecte',
   appearances: {

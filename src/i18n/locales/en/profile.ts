@@ -5,20 +5,6 @@ export const profile = {
     title: 'Reminders',
     subtitle: '2 hours before each saved plan',
   },
-  reminderRestrictions: {
-    unrequested: {
-      title: 'Allow notifications',
-      subtitle: 'Reminders need your permission',
-    },
-    denied: {
-      title: 'Notifications are off',
-      subtitle: 'Turn them on in Settings to get reminders',
-    },
-    inexact: {
-      title: 'Reminders may be late',
-      subtitle: 'Allow alarms in Settings to get them on time',
-    },
-  },
   language: 'Language',
   appearance: 'Appearance',
   appearances: {

@@ -7,20 +7,6 @@ export const profile: Translations['profile'] = {
     title: 'Recordatorios',
     subtitle: '2 horas antes de cada plan guardado',
   },
-  reminderRestrictions: {
-    unrequested: {
-      title: 'Permite las notificaciones',
-      subtitle: 'Los recordatorios necesitan tu permiso',
-    },
-    denied: {
-      title: 'Notificaciones desactivadas',
-      subtitle: 'Actívalas en Ajustes para recibir recordatorios',
-    },
-    inexact: {
-      title: 'Pueden llegar tarde',
-      subtitle: 'Permite las alarmas en Ajustes para recibirlos a su hora',
-    },
-  },
   language: 'Idioma',
   appearance: 'Aspecto',
   appearances: {
