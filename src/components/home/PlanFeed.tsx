@@ -74,7 +74,7 @@ export function PlanFeed(): ReactElement {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, contentPadding]}
       ListHeaderComponent={<PlanFeedHeader hasData={planList.plans !== undefined} />}
-      ListEmptyComponent={<PlanFeedEmptyState planList={planList} filterParams={filterParams} />}
+      ListEmptyComponent={<PlanFeedEmptyState planList={planList} />}
       ListFooterComponent={plans.length > 0 ? <PlanFeedFooter planList={planList} /> : null}
     />
   );

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 // React Native's own ScrollView loses its gesture to an enclosing bottom sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
@@ -9,12 +9,14 @@ interface ChipRowProps {
   /** Extends the row over its parent's screen margin, so that chips scroll to the edge. */
   isFullBleed?: boolean;
   children: ReactNode;
+  ref?: Ref<ScrollView>;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ChipRow({ isFullBleed, children, style }: ChipRowProps): ReactElement {
+export function ChipRow({ isFullBleed, children, ref, style }: ChipRowProps): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
