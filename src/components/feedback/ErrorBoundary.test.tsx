@@ -1,0 +1,28 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import { ErrorBoundary } from './ErrorBoundary';
+
+function ThrowingChild(): never {
+  throw new Error('Render failed');
+}
+
+beforeAll(() => {
+  // React logs each error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation();
+});
+
+it('shows an error screen when a child throws', () => {
+  render(<ThrowingChild />, { wrapper: ErrorBoundary });
+
+  expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
+});
+
+it('renders the children again on Retry', () => {
+  render(<ThrowingChild />, { wrapper: ErrorBoundary });
+  screen.rerender(<Text>Recovered</Text>);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(screen.getByText('Recovered')).toBeOnTheScreen();
+});
