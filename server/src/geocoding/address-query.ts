@@ -1,5 +1,10 @@
 import { normalizeText, splitWords } from './spelling';
-import { listNameReadings, parseStreetName, type StreetName } from './street-name';
+import {
+  listNameReadings,
+  parseStreetName,
+  removeQualifiers,
+  type StreetName,
+} from './street-name';
 
 /** One way to read what the user typed. */
 export interface AddressQuery extends StreetName {
@@ -13,7 +18,7 @@ const POSTCODE_PATTERN = /\b(?:c\.? ?p\.? ?)?(\d{5})\b/g;
 const CITY_POSTCODE_PATTERN = /^46(0\d\d|11[023]|13[15])$/;
 const NO_NUMBER_PATTERN = /\b(?:s ?[/.]? ?no?|sin numero|sense numero)\b/g;
 const NUMBER_MARKER_PATTERN = /\b(?:n|n\.?o|nr|nro|num|numero)[\s.°:]*(?=\d)/g;
-const SEGMENT_SEPARATOR_PATTERN = /[,;()\n]|\s[-–—·]\s/;
+const SEGMENT_SEPARATOR_PATTERN = /[,;\n]|\s[-–—·]\s|\b(?:esquina|esq|cantonada|junto)\b/;
 const CITY_WORDS = new Set(['valencia', 'vlc', 'espana', 'espanya', 'spain']);
 
 /** Their street names repeat the city's, so an address in one of them must not match. */
@@ -28,7 +33,7 @@ export function parseAddress(text: string): AddressQuery[] {
   const normalizedText = normalizeText(text).replace(/[^\S\n]+/g, ' ');
   if (hasForeignPostcode(normalizedText)) return [];
 
-  const segments = normalizedText
+  const segments = removeQualifiers(normalizedText)
     .replace(POSTCODE_PATTERN, ',')
     .replace(NUMBER_MARKER_PATTERN, ' ')
     .replace(NO_NUMBER_PATTERN, ',')

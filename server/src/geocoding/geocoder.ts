@@ -1,62 +1,81 @@
 import { type AddressQuery, parseAddress } from './address-query';
 import type { GeocodeResultDto } from './dto/geocode-result.dto';
+import { toIndexedEntry } from './indexed-entry';
 import { locateEntry, type RankedResult } from './locate-entry';
-import { getNameCost, type IndexedEntry, toIndexedEntry } from './name-matcher';
+import { getNameCost } from './name-matcher';
 import type { StreetIndex } from './street-index';
 import { Vocabulary } from './vocabulary';
 
 const MAX_RESULT_COUNT = 5;
 /** Results that cost this much more than the best one are dropped. */
 const MAX_COST_SPREAD = 1.5;
+const SPACING_VARIANT_COST = 0.4;
+/** An inexact name with a distant house number, both at this cost or more, is another street. */
+const DOUBTFUL_COST = 0.8;
+
+// These two bound the work that one request causes. Real addresses stay well below them.
+const MAX_READING_COUNT = 6;
+const MAX_NAME_WORD_COUNT = 8;
 
 /** Searches a street index in memory. */
 export class Geocoder {
-  private readonly entriesByWord = new Map<string, IndexedEntry[]>();
   private readonly vocabulary: Vocabulary;
 
   constructor({ streets, places }: Pick<StreetIndex, 'streets' | 'places'>) {
-    const entries = [
+    this.vocabulary = new Vocabulary([
       ...places.map((entry) => toIndexedEntry(entry, true)),
       ...streets.map((entry) => toIndexedEntry(entry, false)),
-    ];
-    for (const entry of entries) {
-      for (const word of entry.words) {
-        this.entriesByWord.set(word, [...(this.entriesByWord.get(word) ?? []), entry]);
-      }
-    }
-    this.vocabulary = new Vocabulary(this.entriesByWord.keys());
+    ]);
   }
 
   /** Returns the matches of a free-form address, best first. */
   geocodeAddress(text: string): GeocodeResultDto[] {
-    const rankedResults = parseAddress(text)
-      .flatMap((query) => this.rankEntries(query))
-      .sort((first, second) => first.cost - second.cost);
-    const maxCost = (rankedResults[0]?.cost ?? 0) + MAX_COST_SPREAD;
-
-    const distinctResults = new Map<string, GeocodeResultDto>();
-    for (const { result, cost } of rankedResults) {
-      if (cost > maxCost || distinctResults.size === MAX_RESULT_COUNT) break;
-      const key = `${result.label} ${result.area}`;
-      if (!distinctResults.has(key)) distinctResults.set(key, result);
-    }
-    return [...distinctResults.values()];
+    const results = selectBestResults(this.rankReadings(text));
+    // A hyphen that is not part of a name (Malva-rosa) joins the two streets of a corner.
+    return results.length > 0
+      ? results
+      : selectBestResults(this.rankReadings(text.replace('-', ',')));
   }
 
-  private rankEntries(query: AddressQuery): RankedResult[] {
+  private rankReadings(text: string): RankedResult[] {
+    return parseAddress(text)
+      .filter((query) => query.words.length <= MAX_NAME_WORD_COUNT)
+      .slice(0, MAX_READING_COUNT)
+      .flatMap((query) => [...this.rankEntries(query, 0), ...this.rankSpacingVariants(query)]);
+  }
+
+  private rankSpacingVariants(query: AddressQuery): RankedResult[] {
+    return this.vocabulary
+      .listSpacingVariants(query.words)
+      .flatMap((words) =>
+        this.rankEntries({ ...query, words, allowsPrefix: false }, SPACING_VARIANT_COST),
+      );
+  }
+
+  private rankEntries(query: AddressQuery, baseCost: number): RankedResult[] {
     const wordMatches = query.words.map((word, index) =>
       this.vocabulary.findMatches(word, query.allowsPrefix && index === query.words.length - 1),
     );
-    const matchedWords = new Set(wordMatches.flatMap((matches) => [...matches.keys()]));
-    const candidates = new Set(
-      [...matchedWords].flatMap((word) => this.entriesByWord.get(word) ?? []),
-    );
+    const matchedWords = wordMatches.flatMap((matches) => [...matches.keys()]);
+    const candidates = new Set(matchedWords.flatMap((word) => this.vocabulary.listEntries(word)));
 
     return [...candidates].flatMap((candidate) => {
       const nameCost = getNameCost(query, wordMatches, candidate);
       if (nameCost === Infinity) return [];
       const { result, cost } = locateEntry(candidate, query.houseNumber);
-      return { result, cost: nameCost + cost };
+      const isDoubtful = Math.min(nameCost, cost) >= DOUBTFUL_COST;
+      return isDoubtful ? [] : { result, cost: baseCost + nameCost + cost };
     });
   }
+}
+
+function selectBestResults(rankedResults: RankedResult[]): GeocodeResultDto[] {
+  const sortedResults = rankedResults.toSorted((first, second) => first.cost - second.cost);
+  const distinctResults = new Map<string, GeocodeResultDto>();
+  for (const { result, cost } of sortedResults) {
+    if (cost > sortedResults[0].cost + MAX_COST_SPREAD) break;
+    const key = `${result.label} ${result.area}`;
+    if (!distinctResults.has(key)) distinctResults.set(key, result);
+  }
+  return [...distinctResults.values()].slice(0, MAX_RESULT_COUNT);
 }

@@ -1,7 +1,9 @@
 import type { GeocodeResultDto } from './dto/geocode-result.dto';
 import { findMinimum } from './find-minimum';
 import { GeocodePrecision } from './geocode-precision';
-import { type IndexedEntry, removeQualifiers } from './name-matcher';
+import type { IndexedEntry } from './indexed-entry';
+import { getMidpoint } from './position';
+import { removeQualifiers } from './street-name';
 
 export interface RankedResult {
   result: GeocodeResultDto;
@@ -31,14 +33,20 @@ export function locateEntry(
     return { result: { label, lat: entry.lat, lon: entry.lon, area: entry.area, precision }, cost };
   }
 
-  const [nearestNumber, lat, lon, area] = findMinimum(entry.houseNumbers, ([indexedNumber]) =>
+  const [nearestNumber, , , area] = findMinimum(entry.houseNumbers, ([indexedNumber]) =>
     getNumberGap(indexedNumber, houseNumber),
   );
   const gap = getNumberGap(nearestNumber, houseNumber);
+  // A missing 12 is as near to 10 as to 14.
+  const position = getMidpoint(
+    entry.houseNumbers
+      .filter(([indexedNumber]) => getNumberGap(indexedNumber, houseNumber) === gap)
+      .map(([, lat, lon]) => ({ lat, lon })),
+  );
   const precision = gap === 0 ? GeocodePrecision.Address : GeocodePrecision.NearestNumber;
   const cost =
     gap === 0 ? 0 : MISSING_NUMBER_COST + Math.min(gap * COST_PER_GAP_UNIT, MAX_GAP_COST);
-  return { result: { label, lat, lon, area, precision }, cost };
+  return { result: { label, ...position, area, precision }, cost };
 }
 
 function getNumberGap(first: number, second: number): number {

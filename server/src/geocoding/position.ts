@@ -13,6 +13,15 @@ export function getDistanceMeters(from: Position, to: Position): number {
   return METERS_PER_DEGREE * Math.hypot(to.lat - from.lat, (to.lon - from.lon) * longitudeScale);
 }
 
+/** Returns the center of the bounding box of one or more positions. */
+export function getMidpoint(positions: Position[]): Position {
+  const getMidrange = (values: number[]): number => (Math.min(...values) + Math.max(...values)) / 2;
+  return {
+    lat: getMidrange(positions.map(({ lat }) => lat)),
+    lon: getMidrange(positions.map(({ lon }) => lon)),
+  };
+}
+
 export function isInsideCityBounds({ lat, lon }: Position): boolean {
   return (
     lat >= LIMITS.minLatitude &&

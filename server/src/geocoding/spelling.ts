@@ -1,7 +1,7 @@
 /** Letter groups that Valencian and Spanish spell differently, as in Russafa and Ruzafa. */
 const SPELLING_FOLDS: [RegExp, string][] = [
   [/ny/g, 'n'],
-  [/ch|tx|ix/g, 'x'],
+  [/ch|tx|(?<=[aeou])ix/g, 'x'],
   [/h/g, ''],
   [/y/g, 'i'],
   [/z|c(?=[ei])/g, 's'],
@@ -25,6 +25,11 @@ export function splitWords(text: string): string[] {
   return normalizeText(text).match(/\p{Letter}+|\d+/gu) ?? [];
 }
 
+/** Tests a normalized word for an Arabic numeral, or a Roman one below 40. */
+export function isNumeral(word: string): boolean {
+  return /^(\d+|x{0,3}(ix|iv|v?i{0,3}))$/.test(word);
+}
+
 /** Returns a key that the Valencian and Spanish spellings of a normalized word share. */
 export function foldSpelling(word: string): string {
   return SPELLING_FOLDS.reduce(
@@ -38,11 +43,15 @@ export function isWithinOneEdit(first: string, second: string): boolean {
   if (first.length < second.length) return isWithinOneEdit(second, first);
   if (first.length - second.length > 1) return false;
 
-  let index = 0;
-  while (index < second.length && first[index] === second[index]) index += 1;
+  let start = 0;
+  while (start < second.length && first[start] === second[start]) start += 1;
 
-  if (first.length > second.length) return first.slice(index + 1) === second.slice(index);
-  const isTransposition = first[index] === second[index + 1] && first[index + 1] === second[index];
-  const suffixIndex = index + (isTransposition ? 2 : 1);
-  return first.slice(suffixIndex) === second.slice(suffixIndex);
+  const lengthDifference = first.length - second.length;
+  let end = second.length;
+  while (end > start && first[end - 1 + lengthDifference] === second[end - 1]) end -= 1;
+
+  // second[start..end) is what remains without the common prefix and suffix.
+  if (lengthDifference === 1) return end === start;
+  if (end - start !== 2) return end - start < 2;
+  return first[start] === second[start + 1] && first[start + 1] === second[start];
 }

@@ -11,14 +11,17 @@ export const PARTICLES = 'a al d de del dels e el els en i l la las les los y'.s
 
 /** Titles and professions, which the street register and its users include inconsistently. */
 const TITLES = new Set(
-  `actor actriu actriz alcalde almirall almirante arquebisbe arzobispo arquitecte arquitecto
-  bisbe obispo cardenal catedratic catedratico compositor cronista doctor doctora don dona
-  enginyer ingeniero escriptor escritor escriptora escritora escultor general gravador grabador
-  historiador mestre maestro mestra maestra metge medico mossen mosen music musico pare padre
-  periodista pintor pintora poeta professor profesor rector`.split(/\s+/),
+  `actor actriu actriz advocat abogado alcalde almirall almirante arquebisbe arzobispo arquitecte
+  arquitecto bisbe obispo botanic botanico cantant cantante capita capitan cardenal catedratic
+  catedratico compositor cronista dibuixant dibujante diputat diputado doctor doctora don dona
+  enginyer ingeniero escriptor escritor escriptora escritora escultor fotograf fotografo general
+  gravador grabador historiador magistrat magistrado mestre maestro mestra maestra metge medico
+  mossen mosen music musico pare padre periodista pintor pintora poeta professor profesor rector
+  reverend reverendo taquigraf taquigrafo`.split(/\s+/),
 );
 
-const ABBREVIATIONS = new Map(
+/** Abbreviations, and Spanish words for which the register has only the Valencian. */
+const WORD_REPLACEMENTS = new Map(
   Object.entries({
     arq: 'arquitecte',
     dr: 'doctor',
@@ -29,10 +32,12 @@ const ABBREVIATIONS = new Map(
     gral: 'general',
     hdez: 'hernandez',
     hnos: 'hermanos',
+    hondo: 'fondo',
     ing: 'ingeniero',
     ma: 'maria',
     mtro: 'maestro',
     ntra: 'nuestra',
+    nuevo: 'nou',
     prof: 'professor',
     s: 'sant',
     san: 'sant',
@@ -40,6 +45,8 @@ const ABBREVIATIONS = new Map(
     st: 'sant',
     sta: 'santa',
     sto: 'santo',
+    viejo: 'vell',
+    vte: 'vicente',
     2: 'dos',
     3: 'tres',
     9: 'nou',
@@ -47,7 +54,12 @@ const ABBREVIATIONS = new Map(
 );
 
 /** A typo in a shorter word often yields another real word. */
-const MIN_MISSPELLED_TYPE_LENGTH = 5;
+const MIN_MISSPELLED_TYPE_LENGTH = 4;
+
+/** Removes text in parentheses, such as "(Pintor)" or "(local 2)". */
+export function removeQualifiers(text: string): string {
+  return text.replace(/ ?\([^)]*\)?/g, '');
+}
 
 export function isTitle(word: string): boolean {
   return TITLES.has(word);
@@ -62,10 +74,16 @@ export function parseStreetName(words: string[]): StreetName {
   return { streetType: null, words: getSignificantWords(words) };
 }
 
-/** Returns `parseStreetName(words)` and the readings in which the street type is misspelled. */
+/** Returns `parseStreetName(words)` and the other plausible readings of the street type. */
 export function listNameReadings(words: string[]): StreetName[] {
   const streetName = parseStreetName(words);
-  if (streetName.streetType) return [streetName];
+  if (streetName.streetType) {
+    // "Calle Gran Vía Germanías" states two types, and "Senda Senent" can be Carrer Senda Senent.
+    const innerName = parseStreetName(words.slice(1));
+    if (innerName.streetType) return [streetName, innerName];
+    if (streetName.streetType === 'Carrer') return [streetName];
+    return [streetName, { streetType: null, words: getSignificantWords(words) }];
+  }
 
   const correctedNames = [...STREET_TYPES_BY_SPELLING].flatMap(([spelling, streetType]) => {
     const typeWordCount = spelling.split(' ').length;
@@ -82,5 +100,5 @@ export function listNameReadings(words: string[]): StreetName[] {
 function getSignificantWords(words: string[]): string[] {
   return words
     .filter((word) => !PARTICLES.includes(word))
-    .map((word) => ABBREVIATIONS.get(word) ?? word);
+    .map((word) => WORD_REPLACEMENTS.get(word) ?? word);
 }

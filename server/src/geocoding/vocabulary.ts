@@ -1,38 +1,110 @@
-import { foldSpelling, isWithinOneEdit } from './spelling';
+import type { IndexedEntry } from './indexed-entry';
+import { foldSpelling, isNumeral, isWithinOneEdit } from './spelling';
+import { PARTICLES } from './street-name';
 
-export type WordMatchKind = 'exact' | 'spellingVariant' | 'prefix' | 'typo';
+export type WordMatchKind = 'exact' | 'spellingVariant' | 'translation' | 'prefix' | 'typo';
 
 /** The indexed words that one query word can stand for. */
 export type WordMatches = Map<string, WordMatchKind>;
 
-const MIN_TYPO_WORD_LENGTH = 4;
-const NUMERAL_PATTERN = /^(\d+|[ivx]+)$/;
+interface Term {
+  foldedWord: string;
+  entries: IndexedEntry[];
+  translations: Set<string>;
+}
 
-/** The distinct words of all indexed names. */
+const MIN_TYPO_LENGTH = 4;
+const MIN_FOLDED_TYPO_LENGTH = 7;
+const MAX_SPLIT_LENGTH = 24;
+
+/** An inverted index from the words of the names to their entries. */
 export class Vocabulary {
-  private readonly terms: { word: string; foldedWord: string }[];
+  private readonly terms = new Map<string, Term>();
+  private readonly foldedWords = new Set<string>();
 
-  constructor(words: Iterable<string>) {
-    this.terms = [...words].map((word) => ({ word, foldedWord: foldSpelling(word) }));
+  constructor(entries: IndexedEntry[]) {
+    for (const entry of entries) {
+      this.addWords(entry);
+      if (!entry.isPlace) this.addTranslations(entry);
+    }
+  }
+
+  listEntries(word: string): IndexedEntry[] {
+    return this.terms.get(word)?.entries ?? [];
   }
 
   findMatches(queryWord: string, allowsPrefix: boolean): WordMatches {
     const foldedQueryWord = foldSpelling(queryWord);
-    const isNumeral = NUMERAL_PATTERN.test(queryWord);
-    const isInitial = queryWord.length === 1 && !isNumeral;
-    const matches: WordMatches = new Map();
+    const translations = this.terms.get(queryWord)?.translations;
+    const isAlphabetic = !isNumeral(queryWord);
+    const isAbbreviated = allowsPrefix || (queryWord.length === 1 && isAlphabetic);
+    const isTypo = (word: string, foldedWord: string): boolean =>
+      (word.length >= MIN_TYPO_LENGTH && isWithinOneEdit(queryWord, word)) ||
+      (foldedWord.length >= MIN_FOLDED_TYPO_LENGTH && isWithinOneEdit(foldedQueryWord, foldedWord));
 
-    for (const { word, foldedWord } of this.terms) {
+    const matches: WordMatches = new Map();
+    this.terms.forEach(({ foldedWord }, word) => {
       if (word === queryWord) matches.set(word, 'exact');
       else if (foldedWord === foldedQueryWord) matches.set(word, 'spellingVariant');
-      else if ((allowsPrefix || isInitial) && word.startsWith(queryWord))
-        matches.set(word, 'prefix');
-      else if (!isNumeral && isTypo(queryWord, word)) matches.set(word, 'typo');
-    }
+      else if (translations?.has(word)) matches.set(word, 'translation');
+      else if (isAbbreviated && word.startsWith(queryWord)) matches.set(word, 'prefix');
+      else if (isAlphabetic && isTypo(word, foldedWord)) matches.set(word, 'typo');
+    });
     return matches;
   }
-}
 
-function isTypo(queryWord: string, word: string): boolean {
-  return word.length >= MIN_TYPO_WORD_LENGTH && isWithinOneEdit(queryWord, word);
+  /** Returns the ways to remove or add one space that yield known words ("Malva rosa", "deSueca"). */
+  listSpacingVariants(words: string[]): string[][] {
+    return words.flatMap((word, index) => {
+      const variants = this.listSplits(word).map((parts) => words.toSpliced(index, 1, ...parts));
+      const joinedWord = words.slice(index, index + 2).join('');
+      const isJoinable = joinedWord !== word && this.hasWord(joinedWord);
+      return isJoinable ? [...variants, words.toSpliced(index, 2, joinedWord)] : variants;
+    });
+  }
+
+  private listSplits(word: string): string[][] {
+    if (word.length > MAX_SPLIT_LENGTH) return [];
+    return Array.from({ length: word.length - 1 }, (_, index) => [
+      word.slice(0, index + 1),
+      word.slice(index + 1),
+    ])
+      .map((parts) => parts.filter((part) => !(PARTICLES.includes(part) && part.length > 1)))
+      .filter(
+        (parts) => parts.length > 0 && parts.every((part) => part.length > 2 && this.hasWord(part)),
+      );
+  }
+
+  private hasWord(word: string): boolean {
+    return this.foldedWords.has(foldSpelling(word));
+  }
+
+  private addWords(entry: IndexedEntry): void {
+    for (const word of entry.words) {
+      const term: Term = this.terms.get(word) ?? {
+        foldedWord: foldSpelling(word),
+        entries: [],
+        translations: new Set(),
+      };
+      term.entries.push(entry);
+      this.terms.set(word, term);
+      this.foldedWords.add(term.foldedWord);
+    }
+  }
+
+  /**
+   * Pairs the words of a name and of an alias that has as many (Pobla and Puebla, Josep and José),
+   * so that streets without a Spanish alias are found in Spanish too.
+   */
+  private addTranslations({ names: [name, ...aliases] }: IndexedEntry): void {
+    for (const alias of aliases.filter(({ words }) => words.length === name.words.length)) {
+      alias.words.forEach((aliasWord, index) => {
+        const word = name.words[index];
+        // An alias can also be a former name; only a translation tends to keep the initial.
+        if (foldSpelling(word)[0] !== foldSpelling(aliasWord)[0]) return;
+        this.terms.get(aliasWord)?.translations.add(word);
+        this.terms.get(word)?.translations.add(aliasWord);
+      });
+    }
+  }
 }

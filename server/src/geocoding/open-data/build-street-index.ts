@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { findMinimum } from '../find-minimum';
-import { toIndexedEntry } from '../name-matcher';
-import { getDistanceMeters } from '../position';
+import { toIndexedEntry } from '../indexed-entry';
+import { getDistanceMeters, getMidpoint } from '../position';
 import type { HouseNumberPoint, StreetIndex, StreetIndexEntry } from '../street-index';
 import { type District, findArea } from './districts';
 import { formatStreetName } from './format-street-name';
@@ -25,6 +25,8 @@ export function buildStreetIndex(
     return streetEntrances ? buildEntry(street, streetEntrances, districts) : [];
   });
   if (entries.length === 0) throw new Error('No codvia of portales.geojson is in vias.geojson');
+  // The geocoder breaks ties by index order, so the longer of two homonymous streets comes first.
+  entries.sort((first, second) => second.houseNumbers.length - first.houseNumbers.length);
 
   return {
     formatVersion: bundledIndex.formatVersion,
@@ -38,7 +40,7 @@ function buildEntry(
   street: RegisteredStreet,
   entrances: Entrance[],
   districts: District[],
-): StreetIndexEntry {
+): Required<StreetIndexEntry> {
   const name = formatStreetName(street.typeCode, street.officialName);
   const aliases = street.translatedName
     .split('//')
@@ -73,13 +75,10 @@ function selectMainEntrance(entrances: Entrance[]): Entrance {
   return findCentralEntrance(unsuffixedEntrances.length > 0 ? unsuffixedEntrances : entrances);
 }
 
-/** The centroid of a curved street can lie off the street, so the nearest entrance is used. */
+/** The midpoint of a curved street can lie off the street, so the nearest entrance is used. */
 function findCentralEntrance(entrances: Entrance[]): Entrance {
-  const centroid = {
-    lat: entrances.reduce((total, { lat }) => total + lat, 0) / entrances.length,
-    lon: entrances.reduce((total, { lon }) => total + lon, 0) / entrances.length,
-  };
-  return findMinimum(entrances, (entrance) => getDistanceMeters(entrance, centroid));
+  const midpoint = getMidpoint(entrances);
+  return findMinimum(entrances, (entrance) => getDistanceMeters(entrance, midpoint));
 }
 
 function toHouseNumberPoint(entrance: Entrance, districts: District[]): HouseNumberPoint {

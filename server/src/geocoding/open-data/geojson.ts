@@ -6,13 +6,23 @@ export interface Feature {
   properties: Record<string, unknown>;
 }
 
+interface FeatureCollection {
+  features?: Feature[];
+  /** The city's ArcGIS server sets it on every page but the last. */
+  exceededTransferLimit?: boolean;
+}
+
 /** Reads a FeatureCollection. An error from `parseFeature` is reported with the feature's index. */
 export async function readFeatures<Row>(
   path: string,
   parseFeature: (feature: Feature) => Row[],
 ): Promise<Row[]> {
-  const features = ((await readJsonFile(path)) as { features?: Feature[] } | null)?.features;
+  const { features, exceededTransferLimit } = ((await readJsonFile(path)) ??
+    {}) as FeatureCollection;
   if (!Array.isArray(features)) throw new Error(`${path} is not a GeoJSON FeatureCollection`);
+  if (exceededTransferLimit) {
+    throw new Error(`${path} has exceededTransferLimit set: merge all pages of the download`);
+  }
 
   const rows = features.flatMap((feature, index) => {
     try {
