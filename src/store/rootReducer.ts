@@ -8,6 +8,7 @@ import { collectionPickerSlice } from './slices/collectionPickerSlice';
 import { filtersSlice } from './slices/filtersSlice';
 import { locationSlice } from './slices/locationSlice';
 import { networkSlice } from './slices/networkSlice';
+import { planViewsSlice } from './slices/planViewsSlice';
 import { remindersSlice } from './slices/remindersSlice';
 import { sessionSlice } from './slices/sessionSlice';
 import { settingsSlice } from './slices/settingsSlice';
@@ -31,6 +32,7 @@ export const rootReducer = combineReducers({
   filters: filtersSlice.reducer,
   location: locationSlice.reducer,
   network: persistSlice(networkSlice, ['isOnline', 'isServerReachable']),
+  planViews: planViewsSlice.reducer,
   reminders: persistSlice(remindersSlice),
   session: persistSlice(sessionSlice),
   settings: persistSlice(settingsSlice, ['deviceLanguage']),

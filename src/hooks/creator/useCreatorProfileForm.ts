@@ -1,0 +1,50 @@
+import { classValidatorResolver } from '@hookform/resolvers/class-validator';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { type Control, useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirmDiscard } from '@/hooks/forms/useConfirmDiscard';
+import { showErrorToast } from '@/services/errorToast';
+import { showToast } from '@/services/toast';
+import type { CreatorDto } from '@/store/api/api.generated';
+import { useUpdateMyCreatorMutation } from '@/store/api/creatorsApi';
+import { CreatorProfileForm } from '@/utils/forms/creatorForms';
+
+interface CreatorProfileFormState {
+  control: Control<CreatorProfileForm>;
+  isSaving: boolean;
+  submitForm: () => Promise<void>;
+}
+
+/** Leaves the screen after a save, and asks before leaving it with unsaved changes. */
+export function useCreatorProfileForm({ bio, socialLinks }: CreatorDto): CreatorProfileFormState {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const [updateCreator, { isLoading, isSuccess: isSaved }] = useUpdateMyCreatorMutation();
+  const { control, handleSubmit } = useForm<CreatorProfileForm>({
+    resolver: classValidatorResolver(CreatorProfileForm),
+    // A response that replaces the cached profile updates only the fields that are not edited.
+    values: { bio, socialLinks },
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
+  });
+  const { isDirty } = useFormState({ control });
+
+  usePreventRemove(isDirty && !isSaved, ({ data }) => {
+    void confirmDiscard(() => navigation.dispatch(data.action));
+  });
+
+  // An effect, so that the render which lifts usePreventRemove comes first.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  async function saveProfile(updateCreatorDto: CreatorProfileForm): Promise<void> {
+    const { error } = await updateCreator({ updateCreatorDto: { ...updateCreatorDto } });
+    if (error) showErrorToast(error);
+    else showToast({ message: t('creator.edit.saved'), tone: 'success' });
+  }
+
+  return { control, isSaving: isLoading, submitForm: handleSubmit(saveProfile) };
+}

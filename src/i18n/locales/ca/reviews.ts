@@ -1,0 +1,72 @@
+import type { Translations } from '../en';
+
+export const reviews: Translations['reviews'] = {
+  title: 'Ressenyes',
+  summary_one: '{{rating}} · {{count, number}} ressenya',
+  summary_other: '{{rating}} · {{count, number}} ressenyes',
+  write: 'Opina',
+  edit: 'Edita-la',
+  ownReview: 'La teua ressenya',
+  showMore: 'Mostra més ressenyes',
+  empty: {
+    invitation: 'Encara no hi ha ressenyes. Hi has anat? Conta com va anar.',
+    ownPlan: 'El teu pla encara no té ressenyes.',
+    blocked: 'Les ressenyes de les persones que has bloquejat estan ocultes.',
+  },
+  form: {
+    title: 'Com va anar?',
+    rating: 'La teua valoració',
+    ratingHint: 'Toca una estrela per a valorar',
+    ratingRequired: "Tria d'1 a 5 estreles.",
+    starCount_one: '{{count}} estrela',
+    starCount_other: '{{count}} estreles',
+    ratingNames: {
+      '1': 'Malament',
+      '2': 'Regular',
+      '3': 'Bé',
+      '4': 'Molt bé',
+      '5': 'De categoria',
+    },
+    text: 'La teua ressenya (opcional)',
+    textPlaceholder: "Què convé saber abans d'anar-hi?",
+    post: 'Publica la ressenya',
+    update: 'Actualitza la ressenya',
+    posted: 'Gràcies! La teua ressenya està publicada',
+    updated: 'Ressenya actualitzada',
+  },
+  menu: {
+    title: 'Ressenya escrita per {{name}}',
+    open: 'Opcions: {{title}}',
+  },
+  delete: {
+    action: 'Elimina-la',
+    title: 'Vols eliminar la teua ressenya?',
+    message: "La teua valoració i el text s'esborraran d'este pla.",
+    deleted: 'Ressenya eliminada',
+  },
+  report: {
+    title: 'Denuncia la ressenya',
+    description: 'El nostre equip la revisarà',
+    message: 'Quin problema té? Qui la va escriure no sabrà que has sigut tu.',
+    reasons: {
+      spam: 'Spam o publicitat',
+      offensive: "És ofensiva o incita a l'odi",
+      offTopic: "No tracta d'este pla",
+      other: 'Un altre motiu',
+    },
+    details: "Conta'ns més",
+    submit: 'Envia la denúncia',
+    sent: 'Gràcies. La revisarem',
+  },
+  block: {
+    blockAuthor: 'Bloqueja {{name}}',
+    description: 'Oculta les seues ressenyes fins que ho desfaces en Perfil',
+    blocked: 'Has bloquejat {{name}}',
+    unblock: 'Desbloqueja',
+    unblockAuthor: 'Desbloqueja {{name}}',
+    unblocked: 'Has desbloquejat {{name}}',
+    emptyTitle: 'No has bloquejat ningú',
+    emptyMessage:
+      "Per a deixar de vore les ressenyes d'algú, obri el menú d'una d'elles i tria Bloqueja.",
+  },
+};

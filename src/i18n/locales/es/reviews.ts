@@ -1,0 +1,72 @@
+import type { Translations } from '../en';
+
+export const reviews: Translations['reviews'] = {
+  title: 'Reseñas',
+  summary_one: '{{rating}} · {{count, number}} reseña',
+  summary_other: '{{rating}} · {{count, number}} reseñas',
+  write: 'Opinar',
+  edit: 'Editar reseña',
+  ownReview: 'Tu reseña',
+  showMore: 'Ver más reseñas',
+  empty: {
+    invitation: 'Aún no hay reseñas. ¿Has ido? Cuenta qué tal te fue.',
+    ownPlan: 'Tu plan aún no tiene reseñas.',
+    blocked: 'Las reseñas de las personas que has bloqueado están ocultas.',
+  },
+  form: {
+    title: '¿Qué tal fue?',
+    rating: 'Tu valoración',
+    ratingHint: 'Toca una estrella para valorar',
+    ratingRequired: 'Elige de 1 a 5 estrellas.',
+    starCount_one: '{{count}} estrella',
+    starCount_other: '{{count}} estrellas',
+    ratingNames: {
+      '1': 'Mal',
+      '2': 'Regular',
+      '3': 'Bien',
+      '4': 'Muy bien',
+      '5': 'Me encantó',
+    },
+    text: 'Tu reseña (opcional)',
+    textPlaceholder: '¿Qué conviene saber antes de ir?',
+    post: 'Publicar reseña',
+    update: 'Actualizar reseña',
+    posted: '¡Gracias! Tu reseña está publicada',
+    updated: 'Reseña actualizada',
+  },
+  menu: {
+    title: 'Reseña de {{name}}',
+    open: 'Opciones: {{title}}',
+  },
+  delete: {
+    action: 'Eliminar reseña',
+    title: '¿Eliminar tu reseña?',
+    message: 'Tu valoración y tu texto se borrarán de este plan.',
+    deleted: 'Reseña eliminada',
+  },
+  report: {
+    title: 'Denunciar reseña',
+    description: 'Nuestro equipo la revisará',
+    message: '¿Qué problema tiene? Quien la escribió no sabrá que has sido tú.',
+    reasons: {
+      spam: 'Spam o publicidad',
+      offensive: 'Es ofensiva o incita al odio',
+      offTopic: 'No trata de este plan',
+      other: 'Otro motivo',
+    },
+    details: 'Cuéntanos más',
+    submit: 'Enviar denuncia',
+    sent: 'Gracias. La revisaremos',
+  },
+  block: {
+    blockAuthor: 'Bloquear a {{name}}',
+    description: 'Oculta sus reseñas hasta que lo deshagas en Perfil',
+    blocked: 'Has bloqueado a {{name}}',
+    unblock: 'Desbloquear',
+    unblockAuthor: 'Desbloquear a {{name}}',
+    unblocked: 'Has desbloqueado a {{name}}',
+    emptyTitle: 'No has bloqueado a nadie',
+    emptyMessage:
+      'Para dejar de ver las reseñas de alguien, abre el menú de una de ellas y elige Bloquear.',
+  },
+};

@@ -1,0 +1,38 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FollowedCreatorRow } from '@/components/creator/FollowedCreatorRow';
+import { StateView } from '@/components/feedback/StateView';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import type { RootScreenProps } from '@/navigators/routeTypes';
+import type { CreatorDto } from '@/store/api/api.generated';
+import { useListFollowsQuery } from '@/store/api/creatorsApi';
+
+import { PeopleListScreen } from './PeopleListScreen';
+
+export function FollowingScreen({ navigation }: RootScreenProps<'Following'>): ReactElement {
+  const { t } = useTranslation();
+  const currentUser = useCurrentUser();
+  const followsQuery = useListFollowsQuery(currentUser ? undefined : skipToken);
+
+  return (
+    <PeopleListScreen
+      title={t('profile.following')}
+      signInReason="follow"
+      query={followsQuery}
+      renderPerson={(creator: CreatorDto) => <FollowedCreatorRow creator={creator} />}
+      emptyState={
+        <StateView
+          icon="people-outline"
+          title={t('creator.following.emptyTitle')}
+          message={t('creator.following.emptyMessage')}
+          action={{
+            label: t('creator.browsePlans'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
+          }}
+        />
+      }
+    />
+  );
+}
