@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
 
 import { fontFamilies, useTheme } from '@/theme';
-import { type Camera, getVisibleBounds, type Size } from '@/utils/geo/camera';
+import { type Camera, getVisibleBounds, type Size, toScreenPoint } from '@/utils/geo/camera';
 
 import labels from './labels.json';
 import layers from './layers.json';
-import { toScreenPoint } from './screenProjection';
 
 /** The coordinates of the paths in layers.json are linear in longitude and latitude. */
 const ARTWORK = { west: -0.44, north: 39.52, unitsPerLon: 6450 / 0.15, unitsPerLat: 11670 / 0.21 };

@@ -4,11 +4,11 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useLayoutSize } from '@/hooks/map/useLayoutSize';
 import type { MapMarker, MapViewProps } from '@/services/mapView';
-import type { Camera, Size } from '@/utils/geo/camera';
+import { type Camera, type Size, toScreenPoint } from '@/utils/geo/camera';
 
 import { hasScenario } from '../scenario';
 import { Basemap } from './Basemap';
-import { panCamera, toScreenPoint, zoomCamera } from './screenProjection';
+import { panCamera, zoomCamera } from './cameraMoves';
 import { useFakeCamera } from './useFakeCamera';
 
 const DOUBLE_TAP_DURATION_MS = 250;
@@ -97,6 +97,7 @@ function getMarkerStyle(marker: MapMarker, camera: Camera, size: Size): ViewStyl
   return {
     position: 'absolute',
     zIndex: marker.isSelected ? 1 : 0,
+    pointerEvents: marker.isInert ? 'none' : 'auto',
     transform: [
       { translateX: Math.round(x) },
       { translateY: Math.round(y) },

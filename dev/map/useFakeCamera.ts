@@ -3,7 +3,7 @@ import { Easing } from 'react-native';
 
 import type { Camera } from '@/utils/geo/camera';
 
-import { interpolateCamera } from './screenProjection';
+import { interpolateCamera } from './cameraMoves';
 
 const CAMERA_DEBOUNCE_MS = 80;
 

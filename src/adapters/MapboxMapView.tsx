@@ -153,12 +153,13 @@ function MapboxMapView({
         maxZoomLevel={MAX_ZOOM}
         maxBounds={MAX_BOUNDS}
       />
-      {markers.map(({ id, position, anchor, isSelected, element }) => (
+      {markers.map(({ id, position, anchor, isSelected, isInert, element }) => (
         <MarkerView
           key={id}
           coordinate={[position.lon, position.lat]}
           anchor={anchor}
           isSelected={isSelected}
+          pointerEvents={isInert ? 'none' : 'auto'}
           allowOverlap
         >
           {element}

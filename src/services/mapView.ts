@@ -13,6 +13,8 @@ export interface MapMarker {
   anchor: { x: number; y: number };
   /** A selected marker is drawn in front of the others. */
   isSelected?: boolean;
+  /** An inert marker lets taps through to what lies behind it. */
+  isInert?: boolean;
   element: ReactElement;
 }
 

@@ -23,7 +23,6 @@ const createStyles = ({ colors, shadows }: Theme) =>
       justifyContent: 'center',
       width: 44,
       height: 44,
-      pointerEvents: 'none',
     },
     halo: {
       ...StyleSheet.absoluteFill,

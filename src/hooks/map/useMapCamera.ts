@@ -16,7 +16,7 @@ interface MapCameraOptions extends Pick<Viewport, 'topInset' | 'bottomInset'> {
   focusBounds: Bounds;
 }
 
-interface MapCamera {
+export interface MapCamera {
   camera: Camera;
   viewport: Viewport;
   moveCamera: (camera: Camera) => void;

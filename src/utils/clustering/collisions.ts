@@ -38,7 +38,10 @@ export function hasCollision(first: Frame, second: Frame, gap: number): boolean 
   );
 }
 
-/** Merges `groups` until the markers of all that remain are at least `gap` points apart. */
+/**
+ * Merges `groups` until the markers of all that remain are at least `gap` points apart. A group
+ * merges into the first earlier one that it collides with.
+ */
 export function mergeCollisions(
   groups: readonly PinGroup[],
   zoom: number,
@@ -46,19 +49,16 @@ export function mergeCollisions(
   labelOptions: LabelOptions,
 ): PlacedGroup[] {
   const placedGroups: PlacedGroup[] = [];
-
-  function placeGroup(group: PinGroup): void {
+  for (const group of groups) {
     const frame = getMarkerFrame(group, zoom, labelOptions);
-    const index = placedGroups.findIndex((placed) => hasCollision(placed.frame, frame, gap));
-    if (index === -1) {
-      placedGroups.push({ group, frame });
-      return;
-    }
-    // The merged marker has another size and position, so it can collide in turn.
-    const [collided] = placedGroups.splice(index, 1);
-    placeGroup(mergePinGroups(collided.group, group));
+    const collided = placedGroups.find((placed) => hasCollision(placed.frame, frame, gap));
+    if (collided) collided.group = mergePinGroups(collided.group, group);
+    else placedGroups.push({ group, frame });
   }
+  if (placedGroups.length === groups.length) return placedGroups;
 
-  groups.forEach(placeGroup);
-  return placedGroups;
+  // A merged marker has another size and position, so it can collide in turn. Updating frames
+  // between passes, not after each merge, keeps a merge from propagating across the whole screen.
+  const mergedGroups = placedGroups.map(({ group }) => group);
+  return mergeCollisions(mergedGroups, zoom, gap, labelOptions);
 }

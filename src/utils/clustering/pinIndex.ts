@@ -10,7 +10,7 @@ import { createPinGroup, mergePinGroups, type PinGroup } from './pinGroup';
  * In points. It is smaller than any marker: the index only reduces the number of groups whose
  * rectangles have to be compared.
  */
-const CLUSTER_RADIUS = 24;
+const CLUSTER_RADIUS = 36;
 
 interface GroupProperties {
   group: PinGroup;
@@ -44,5 +44,5 @@ export function findPinGroups(index: PinIndex, bounds: Bounds, zoom: number): Pi
   return index
     .getClusters(toBoundingBox(bounds), zoom)
     .map(({ properties }) => properties.group)
-    .sort((a, b) => b.pins.length - a.pins.length || a.lat - b.lat || a.lon - b.lon);
+    .sort((a, b) => b.pins.length - a.pins.length || (a.pins[0].id < b.pins[0].id ? -1 : 1));
 }

@@ -1,7 +1,7 @@
 import { MAX_ZOOM, MIN_ZOOM } from '@/constants/map';
 
 import type { Bounds } from './bounds';
-import { offsetPosition, projectPosition, unprojectPoint } from './mercator';
+import { offsetPosition, type Point, projectPosition, unprojectPoint } from './mercator';
 import type { Position } from './position';
 
 /** The map never rotates or tilts, so a center and a zoom describe it fully. */
@@ -24,8 +24,19 @@ export interface Viewport extends Size {
 /** The space kept around fitted bounds, so that the markers on their edges stay whole. */
 const FIT_PADDING = 64;
 
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
+
 export function clampZoom(zoom: number): number {
-  return Math.min(Math.max(zoom, MIN_ZOOM), MAX_ZOOM);
+  return clampValue(zoom, MIN_ZOOM, MAX_ZOOM);
+}
+
+/** Returns where `position` is drawn, measured from the map's top left corner. */
+export function toScreenPoint(position: Position, camera: Camera, size: Size): Point {
+  const point = projectPosition(position, camera.zoom);
+  const center = projectPosition(camera.center, camera.zoom);
+  return { x: point.x - center.x + size.width / 2, y: point.y - center.y + size.height / 2 };
 }
 
 /** Returns the bounds that `camera` shows, extended by `margin` points on every side. */
@@ -56,4 +67,14 @@ export function fitCamera(bounds: Bounds, viewport: Viewport, maxZoom: number): 
     Math.max(uncoveredHeight - 2 * FIT_PADDING, 1) / (southEast.y - northWest.y),
   );
   return centerCamera(bounds, viewport, clampZoom(Math.min(Math.log2(scale), maxZoom)));
+}
+
+/** Returns the shortest pan that brings a marker at `position` into view between the insets. */
+export function revealPosition(camera: Camera, position: Position, viewport: Viewport): Camera {
+  const { width, height, topInset, bottomInset } = viewport;
+  const point = toScreenPoint(position, camera, viewport);
+  const x = point.x - clampValue(point.x, FIT_PADDING, width - FIT_PADDING);
+  const y = point.y - clampValue(point.y, topInset + FIT_PADDING, height - bottomInset);
+  if (x === 0 && y === 0) return camera;
+  return { center: offsetPosition(camera.center, { x, y }, camera.zoom), zoom: camera.zoom };
 }

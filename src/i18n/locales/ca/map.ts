@@ -37,13 +37,8 @@ export const map: Translations['map'] = {
   userPosition: 'La teua ubicació',
   loading: 'Buscant plans…',
   detailsUnavailable: 'No hem pogut carregar els detalls',
-  noResults: {
-    title: 'No hi ha plans així',
-    message: 'Prova amb un altre dia, preu o zona.',
-    clear: 'Lleva els filtres',
-  },
   notices: {
-    failed: "El mapa no s'ha carregat. Ací tens els plans en una llista.",
+    failed: 'El mapa no s’ha carregat. Ací tens els plans en una llista.',
     unavailable: 'El mapa no està disponible. Ací tens els plans en una llista.',
   },
   place: {

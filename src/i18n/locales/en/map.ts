@@ -34,18 +34,13 @@ export const map = {
   locate: 'Show my position',
   userPosition: 'Your position',
   loading: 'Finding plans…',
-  detailsUnavailable: "We couldn't load the details",
-  noResults: {
-    title: 'No plans match',
-    message: 'Try another day, price or area.',
-    clear: 'Clear filters',
-  },
+  detailsUnavailable: 'We couldn’t load the details',
   notices: {
-    failed: "The map didn't load, so here are the plans as a list.",
-    unavailable: "The map isn't available, so here are the plans as a list.",
+    failed: 'The map didn’t load, so here are the plans as a list.',
+    unavailable: 'The map isn’t available, so here are the plans as a list.',
   },
   place: {
-    label: "Map of the plan's location",
+    label: 'Map of the plan’s location',
     adjust: 'Move the map to adjust',
     unavailable: 'Map not available',
   },

@@ -37,11 +37,6 @@ export const map: Translations['map'] = {
   userPosition: 'Tu ubicación',
   loading: 'Buscando planes…',
   detailsUnavailable: 'No hemos podido cargar los detalles',
-  noResults: {
-    title: 'No hay planes así',
-    message: 'Prueba con otro día, precio o zona.',
-    clear: 'Quitar filtros',
-  },
   notices: {
     failed: 'El mapa no se ha cargado. Aquí tienes los planes en una lista.',
     unavailable: 'El mapa no está disponible. Aquí tienes los planes en una lista.',

@@ -1,22 +1,14 @@
 import { CITY_BOUNDS } from '@/constants/map';
-import { type Camera, clampZoom, type Size } from '@/utils/geo/camera';
-import { offsetPosition, type Point, projectPosition } from '@/utils/geo/mercator';
-import type { Position } from '@/utils/geo/position';
-
-/** Returns where `position` is drawn, measured from the map's top left corner. */
-export function toScreenPoint(position: Position, camera: Camera, size: Size): Point {
-  const point = projectPosition(position, camera.zoom);
-  const center = projectPosition(camera.center, camera.zoom);
-  return { x: point.x - center.x + size.width / 2, y: point.y - center.y + size.height / 2 };
-}
+import { type Camera, clampValue, clampZoom, type Size } from '@/utils/geo/camera';
+import { offsetPosition, type Point } from '@/utils/geo/mercator';
 
 /** Moves the center by `offset` points, without leaving the city. */
 export function panCamera({ center, zoom }: Camera, offset: Point): Camera {
   const { lat, lon } = offsetPosition(center, offset, zoom);
   return {
     center: {
-      lat: Math.min(Math.max(lat, CITY_BOUNDS.south), CITY_BOUNDS.north),
-      lon: Math.min(Math.max(lon, CITY_BOUNDS.west), CITY_BOUNDS.east),
+      lat: clampValue(lat, CITY_BOUNDS.south, CITY_BOUNDS.north),
+      lon: clampValue(lon, CITY_BOUNDS.west, CITY_BOUNDS.east),
     },
     zoom,
   };

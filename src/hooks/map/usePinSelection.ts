@@ -1,0 +1,34 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { PlanPinDto } from '@/store/api/api.generated';
+import { revealPosition } from '@/utils/geo/camera';
+
+import type { MapCamera } from './useMapCamera';
+
+/** The height of a preview card with a two-line title, with its margins. */
+const PREVIEW_HEIGHT = 150;
+
+interface PinSelection<Pin> {
+  /** Undefined too while the selected plan is not among the pins. */
+  selectedPin: Pin | undefined;
+  selectPlan: (planId: string | null) => void;
+}
+
+/** Holds the selected pin, and pans the map if an edge or the preview would cover that pin. */
+export function usePinSelection<Pin extends PlanPinDto>(
+  pins: readonly Pin[],
+  { camera, viewport, moveCamera }: MapCamera,
+): PinSelection<Pin> {
+  const [selectedPlanId, selectPlan] = useState<string | null>(null);
+  const selectedPin = pins.find(({ id }) => id === selectedPlanId);
+
+  const revealSelectedPin = useEffectEvent(() => {
+    if (!selectedPin) return;
+    const bottomInset = viewport.bottomInset + PREVIEW_HEIGHT;
+    const target = revealPosition(camera, selectedPin, { ...viewport, bottomInset });
+    if (target !== camera) moveCamera(target);
+  });
+  useEffect(() => revealSelectedPin(), [selectedPlanId]);
+
+  return { selectedPin, selectPlan };
+}

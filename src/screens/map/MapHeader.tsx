@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OfflineBanner } from '@/components/feedback/OfflineBanner';
+import { FiltersButton } from '@/components/filters/FiltersButton';
+import { MapFilterChips } from '@/components/filters/MapFilterChips';
+import { radii, sizes, spacing, type Theme, useStyles } from '@/theme';
+
+import { AreaSelector } from './AreaSelector';
+
+/** The height of the two rows of controls, below the safe area. */
+export const MAP_HEADER_HEIGHT = spacing.sm + 2 * sizes.touchTarget + spacing.xs;
+
+export function MapHeader({ onAreaSelect }: { onAreaSelect: () => void }): ReactElement {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.header, { marginTop: insets.top }]}>
+      <View style={styles.selectors}>
+        <AreaSelector onAreaSelect={onAreaSelect} />
+        <FiltersButton isFloating />
+      </View>
+      <MapFilterChips />
+      <OfflineBanner style={styles.banner} />
+    </View>
+  );
+}
+
+const createStyles = ({ shadows }: Theme) =>
+  StyleSheet.create({
+    header: { gap: spacing.xs, paddingTop: spacing.sm, pointerEvents: 'box-none' },
+    selectors: { flexDirection: 'row', gap: spacing.sm, marginHorizontal: spacing.screen },
+    banner: { ...shadows.card, marginHorizontal: spacing.screen, borderRadius: radii.input },
+  });
