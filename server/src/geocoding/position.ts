@@ -22,6 +22,11 @@ export function getMidpoint(positions: Position[]): Position {
   };
 }
 
+/** Rounds to the six decimal places (about 0.1 m) that a live plan's position has. */
+export function roundCoordinate(degrees: number): number {
+  return Number(degrees.toFixed(6));
+}
+
 export function isInsideCityBounds({ lat, lon }: Position): boolean {
   return (
     lat >= LIMITS.minLatitude &&

@@ -1,6 +1,8 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
+import { ApiError } from '../common/errors/api-error';
+import { ErrorCode } from '../common/errors/error-code';
 import { Environment } from '../config/environment';
 import type { PhotoVariant } from './encode-photo';
 import { getVariantPath } from './photo';
@@ -8,7 +10,7 @@ import { getVariantPath } from './photo';
 /** Keeps each photo's variants in one subdirectory of MEDIA_DIRECTORY. */
 @Injectable()
 export class PhotoStorage {
-  readonly rootDirectory: string;
+  private readonly rootDirectory: string;
 
   constructor(environment: Environment) {
     this.rootDirectory = environment.MEDIA_DIRECTORY;
@@ -21,6 +23,16 @@ export class PhotoStorage {
         writeFile(join(this.rootDirectory, getVariantPath(photoKey, width)), data, { flush: true }),
       ),
     );
+  }
+
+  async readVariant(photoKey: string, width: number): Promise<Buffer> {
+    const path = getVariantPath(photoKey, width);
+    try {
+      return await readFile(join(this.rootDirectory, path));
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
+      throw new ApiError(ErrorCode.NOT_FOUND, `Photo variant ${path} does not exist`);
+    }
   }
 
   async deleteVariants(photoKey: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { roundCoordinate } from '../geocoding/position';
 import type { PlanContent } from '../plans/plan-content';
 import type { SavePlanDraftDto } from './dto/save-plan-draft.dto';
 
@@ -43,8 +44,8 @@ export function toPlanDraft(input: SavePlanDraftDto, occurrences: DraftOccurrenc
     websiteUrl: input.websiteUrl ?? null,
     address: input.address || null,
     area: input.area ?? null,
-    lat: input.lat ?? null,
-    lon: input.lon ?? null,
+    lat: input.lat ? roundCoordinate(input.lat) : null,
+    lon: input.lon ? roundCoordinate(input.lon) : null,
     priceMin: input.priceMin ?? null,
     priceMax: input.priceMax ?? null,
     photoKeys: [...new Set(input.photoKeys)],

@@ -1,14 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { findMinimum } from '../find-minimum';
 import { toIndexedEntry } from '../indexed-entry';
-import { getDistanceMeters, getMidpoint } from '../position';
+import { getDistanceMeters, getMidpoint, roundCoordinate } from '../position';
 import type { HouseNumberPoint, StreetIndex, StreetIndexEntry } from '../street-index';
 import { type District, findArea } from './districts';
 import { formatStreetName } from './format-street-name';
 import type { Entrance, OpenData, RegisteredStreet } from './read-open-data';
-
-/** About 0.1 m. */
-const COORDINATE_DECIMAL_PLACES = 6;
 
 /**
  * Builds the index of every registered street that has a house number. The places come from
@@ -84,8 +81,8 @@ function findCentralEntrance(entrances: Entrance[]): Entrance {
 function toHouseNumberPoint(entrance: Entrance, districts: District[]): HouseNumberPoint {
   return [
     entrance.houseNumber,
-    Number(entrance.lat.toFixed(COORDINATE_DECIMAL_PLACES)),
-    Number(entrance.lon.toFixed(COORDINATE_DECIMAL_PLACES)),
+    roundCoordinate(entrance.lat),
+    roundCoordinate(entrance.lon),
     findArea(districts, entrance),
   ];
 }
