@@ -1,0 +1,105 @@
+import type { AppDriver } from '../support/AppDriver';
+import { expect, test } from '../support/fixtures';
+
+const PLANS_PATH = /^\/plans$/;
+
+async function captureLoadedScreen(app: AppDriver, name: string): Promise<void> {
+  await app.page.getByTestId('plan-feed').locator('img').first().waitFor();
+  await app.captureScreen(name);
+}
+
+async function scrollFeed(app: AppDriver, offset: number): Promise<void> {
+  await app.page.getByTestId('plan-feed').evaluate((feed, scrollTop) => {
+    feed.scrollTop = scrollTop;
+  }, offset);
+}
+
+async function scrollToFooter(app: AppDriver, footerText: string): Promise<void> {
+  await expect(async () => {
+    await scrollFeed(app, 100_000);
+    await expect(app.page.getByText(footerText)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+}
+
+test('home list', async ({ app, page }) => {
+  await app.openPath('/', 'locationGranted');
+  await page.getByTestId('open-now-row').getByRole('button').first().waitFor();
+  await captureLoadedScreen(app, 'home');
+
+  await scrollFeed(app, 270);
+  await app.captureScreen('home-open-now');
+
+  await scrollToFooter(app, app.t('home.endOfList'));
+  await app.captureScreen('home-end');
+
+  await page.getByRole('button', { name: app.t('filters.datePresets.today'), exact: true }).click();
+  await captureLoadedScreen(app, 'home-today');
+
+  await page.getByRole('button', { name: app.t('filters.nearMe'), exact: true }).click();
+  await page
+    .getByText(/\d\sm$/)
+    .first()
+    .waitFor();
+  await captureLoadedScreen(app, 'home-near-me');
+
+  await app.setOnline(false);
+  await app.captureScreen('home-offline');
+});
+
+test('home search', async ({ app, page }) => {
+  await app.openPath('/', 'locationFar');
+  const searchResponse = page.waitForResponse(/searchQuery=paella/);
+  await page.getByRole('searchbox').fill('paella');
+  await searchResponse;
+  await captureLoadedScreen(app, 'home-search');
+
+  await page.getByRole('searchbox').fill('zeppelin');
+  await page.getByText(app.t('home.empty.search.title')).waitFor();
+  await app.captureScreen('home-search-empty');
+
+  await page.getByRole('searchbox').fill('zeppelin '.repeat(12));
+  await app.captureScreen('home-search-too-long');
+
+  await page.getByRole('searchbox').clear();
+  await page.getByRole('button', { name: app.t('filters.nearMe'), exact: true }).click();
+  await page.getByRole('alert').waitFor();
+  await app.captureScreen('home-far-from-city');
+});
+
+test('home loading and errors', async ({ app, page }) => {
+  await app.stallRequests(PLANS_PATH);
+  await app.openPath('/');
+  await app.captureScreen('home-loading');
+
+  await app.failRequests(PLANS_PATH);
+  await app.getButton(app.t('filters.datePresets.weekend')).click();
+  await page.getByText(app.t('errors.load.failedTitle')).waitFor();
+  await app.captureScreen('home-error');
+
+  await page.unrouteAll();
+  await page.route(/cursor=/, (route) => route.fulfill({ status: 500 }));
+  await app.getButton(app.t('common.retry')).click();
+  await scrollToFooter(app, app.t('home.loadMoreFailed'));
+  await app.captureScreen('home-next-page-error');
+});
+
+test('filters', async ({ app, page }) => {
+  await app.openPath('/');
+  await page.getByRole('button', { name: app.t('filters.datePresets.today'), exact: true }).click();
+  await app.getButton(app.t('filters.title')).click();
+  await page.getByRole('dialog').getByRole('button', { name: /\d/ }).waitFor();
+  await app.captureScreen('filters');
+
+  await page.getByRole('radio', { name: app.t('filters.priceOptions.custom') }).click();
+  await page.getByRole('checkbox', { name: app.t('plan.categories.event') }).click();
+  await app.captureScreen('filters-custom-price');
+
+  await page.getByRole('radio', { name: app.t('filters.priceOptions.free') }).click();
+  await page.getByRole('switch').click();
+  await app.getButton(app.t('filters.noMatches')).waitFor();
+  await app.captureScreen('filters-no-matches');
+
+  await app.getButton(app.t('filters.noMatches')).click();
+  await page.getByText(app.t('home.empty.today.title')).waitFor();
+  await app.captureScreen('home-empty');
+});
