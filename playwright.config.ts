@@ -17,7 +17,8 @@ function createScreenshotProject(name: string, use: Project['use']): Project {
 }
 
 export default defineConfig({
-  timeout: 120_000,
+  globalSetup: './e2e/support/buildBundle.ts',
+  timeout: 180_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
   reporter: 'list',
@@ -51,8 +52,7 @@ export default defineConfig({
       ...SERVER_OPTIONS,
       command: `npm run dev:app -- --no-dev --localhost --port ${APP_PORT}`,
       env: { API_URL },
-      // Requesting the bundle makes Metro build it before the first test starts.
-      url: `${APP_URL}/index.tsx.bundle?platform=web&dev=false&transform.reactCompiler=true`,
+      url: `${APP_URL}/status`,
     },
   ],
 });

@@ -1,7 +1,13 @@
 import { request } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 
-import type { PlanDetailDto, SignInResultDto, UserRole } from '@/store/api/api.generated';
+import type {
+  CollectionDto,
+  PlanDetailDto,
+  PlanSummaryDto,
+  SignInResultDto,
+  UserRole,
+} from '@/store/api/api.generated';
 
 export interface SessionOptions {
   email?: string;
@@ -41,6 +47,23 @@ export class TestApi {
   /** `content` overrides the defaults of the server's `createPublishedPlan` factory. */
   createPublishedPlan(content: Record<string, unknown> = {}): Promise<PlanDetailDto> {
     return this.sendRequest('POST', '/test-control/plans', { body: content });
+  }
+
+  /** Creates a collection that holds each plan's `occurrence`. */
+  async createCollection(
+    session: SignInResultDto,
+    name: string,
+    plans: Pick<PlanSummaryDto, 'id' | 'occurrence'>[] = [],
+  ): Promise<CollectionDto> {
+    const collection = await this.sendRequest<CollectionDto>('POST', '/collections', {
+      session,
+      body: { name },
+    });
+    for (const { id, occurrence } of plans) {
+      const body = { occurrenceId: occurrence?.id };
+      await this.sendRequest('PUT', `/collections/${collection.id}/plans/${id}`, { session, body });
+    }
+    return collection;
   }
 
   async getSignInCode(email: string): Promise<string> {

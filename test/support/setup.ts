@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 
@@ -26,6 +27,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 configure({ asyncUtilTimeout: 10_000 });
 installAppStateEmitter();
+
+// An icon that loads its font on mount updates its state outside act().
+beforeAll(() => Ionicons.loadFont());
 
 beforeEach(async () => {
   await AsyncStorage.clear();
