@@ -1,4 +1,9 @@
-import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import {
+  AxiosError,
+  type AxiosInstance,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 
 import type { ErrorCode } from '@/store/api/api.generated';
 
@@ -48,7 +53,11 @@ export class FakeApi {
     return this.requests.get(route) ?? [];
   }
 
-  async handleRequest(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+  interceptRequests(httpClient: AxiosInstance): void {
+    httpClient.defaults.adapter = (config) => this.handleRequest(config);
+  }
+
+  private async handleRequest(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
     const route = `${config.method?.toUpperCase()} ${config.url}`;
     this.requests.set(route, [...this.getRequests(route), config]);
 

@@ -32,7 +32,7 @@ export async function startStore({
   session,
 }: TestStoreOptions = {}): Promise<AppStore> {
   await stopStore();
-  phone.httpClient.defaults.adapter = (request) => api.handleRequest(request);
+  api.interceptRequests(phone.httpClient);
   runningStore = createAppStore(phone);
   await runningStore.rehydration;
   if (session) await runningStore.dispatch(startSession(session));

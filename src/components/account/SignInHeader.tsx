@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
-import { useIsShortScreen } from '@/hooks/account/useIsShortScreen';
+import { useIsShortWindow } from '@/hooks/ui/useIsShortWindow';
 import { spacing } from '@/theme';
 
 interface SignInHeaderProps {
@@ -13,16 +13,16 @@ interface SignInHeaderProps {
 
 /** On a short screen it omits the logo, so that the form fits above the keyboard. */
 export function SignInHeader({ title, children }: SignInHeaderProps): ReactElement {
-  const isShortScreen = useIsShortScreen();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <View style={styles.header}>
-      {!isShortScreen && (
+      {!isShortWindow && (
         <View style={styles.logo}>
           <Logo size={52} />
         </View>
       )}
-      <Text role="heading" variant={isShortScreen ? 'heading' : 'title'}>
+      <Text role="heading" variant={isShortWindow ? 'heading' : 'title'}>
         {title}
       </Text>
       <Text color="textSecondary">{children}</Text>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useListFollowsQuery } from '@/store/api/accountApi';
+import { useListFollowsQuery } from '@/store/api/creatorsApi';
 
 export function FollowingRow(): ReactElement {
   const { t } = useTranslation();

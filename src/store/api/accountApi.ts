@@ -18,7 +18,6 @@ export const accountApi = generatedApi.enhanceEndpoints({
 export const {
   useDeleteMeMutation,
   useGetMyApplicationQuery,
-  useListFollowsQuery,
   useRequestSignInCodeMutation,
   useUpdateMeMutation,
   useVerifySignInCodeMutation,

@@ -1,0 +1,27 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { testApi } from './acceptance';
+import { enterText, openTab, pressButton } from './interactions';
+
+/** Submits the first step of the open sign-in sheet and returns the code that the server mailed. */
+export async function requestSignInCode(email: string): Promise<string> {
+  await enterText('Email', email);
+  await pressButton('Send code');
+  await screen.findByText('Check your email');
+  return testApi.getSignInCode(email);
+}
+
+/** Signs in through the open sign-in sheet. */
+export async function completeSignIn(email: string): Promise<void> {
+  await enterText('Sign-in code', await requestSignInCode(email));
+  await waitFor(() => expect(screen.queryAllByText('Check your email').length).toBe(0));
+}
+
+export async function signOutFromProfile(): Promise<void> {
+  await openTab('Profile');
+  await pressButton('Sign out');
+  await screen.findByText('Sign out?');
+  const [confirmButton] = screen.getAllByRole('button', { name: 'Sign out' }).slice(-1);
+  fireEvent.press(confirmButton);
+  await screen.findByText('Make València yours');
+}
