@@ -5,10 +5,27 @@ export default defineConfig({
   // SWC emits the decorator metadata that NestJS needs for injection and validation.
   plugins: [swc.vite({ module: { type: 'es6' } })],
   test: {
-    include: ['{src,test}/**/*.test.ts'],
-    globalSetup: 'test/support/global-setup.ts',
     setupFiles: ['reflect-metadata'],
-    testTimeout: 30_000,
-    hookTimeout: 60_000,
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'api',
+          include: ['{src,test}/**/*.test.ts'],
+          exclude: ['test/resilience'],
+          globalSetup: ['test/support/global-setup.ts'],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'resilience',
+          include: ['test/resilience/**/*.test.ts'],
+          globalSetup: ['test/support/global-setup.ts', 'test/resilience/support/build-release.ts'],
+        },
+      },
+    ],
   },
 });

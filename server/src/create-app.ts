@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
 import { pinoHttp } from 'pino-http';
 import { type AppDependencies, AppModule } from './app.module';
+import { createDrainingMiddleware } from './common/http/connection-draining';
 import { createLoggerOptions } from './common/http/logger-options';
 import { LIMITS } from './common/limits';
 
@@ -25,6 +26,7 @@ export async function createApp(dependencies: AppDependencies): Promise<NestExpr
   app.flushLogs();
   app.set('trust proxy', parseTrustProxy(environment.TRUST_PROXY));
   app.use(pinoHttp(createLoggerOptions(environment.LOG_LEVEL)));
+  app.use(createDrainingMiddleware(app.getHttpServer()));
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   app.use(compression());
   app.useBodyParser('json', { limit: LIMITS.jsonBodyBytes });

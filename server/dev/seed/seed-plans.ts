@@ -26,9 +26,13 @@ export async function publishSamplePlan(
   photoKeysByCover: Record<string, string>,
 ): Promise<void> {
   const photoKeys = [plan.cover, ...(plan.gallery ?? [])].map((cover) => photoKeysByCover[cover]);
+  const planId = createSampleId(plan.cover);
+  const creatorId = creatorIds[plan.creator];
+  // The plan of a deleted account has no creator, and publishing never changes the creator.
+  await transaction.query('UPDATE plans SET creator_id = $2 WHERE id = $1', [planId, creatorId]);
   await app.get(PlanPublisher).publishPlan(transaction, {
-    planId: createSampleId(plan.cover),
-    creatorId: creatorIds[plan.creator],
+    planId,
+    creatorId,
     content: buildSampleContent(plan, { planKey: plan.cover, photoKeys, today }),
   });
 }

@@ -5,7 +5,7 @@ import { UsersRepository } from '../../src/users/users.repository';
 import { createPublishedPlan } from '../factories/plan';
 import { createUser, type UserOverrides } from '../factories/user';
 import type { FakeMailer } from '../support/fake-mailer';
-import { truncateTables } from '../support/scratch-database';
+import { deleteAllRows } from '../support/scratch-database';
 import type { TickingClock } from './ticking-clock';
 
 /** Adds the routes with which the app's tests arrange server state. They are not part of the API. */
@@ -44,7 +44,7 @@ export function addControlRoutes(
   });
 
   router.post('/test-control/reset', async (_request, response) => {
-    await truncateTables(app.get(Database));
+    await deleteAllRows(app.get(Database));
     mailer.clearMails();
     response.status(204).end();
   });

@@ -33,11 +33,13 @@ export async function createScratchDatabase(): Promise<ScratchDatabase> {
   return database;
 }
 
-export async function truncateTables(database: Queryable): Promise<void> {
+/** One statement, so foreign keys are checked at its end. On small tables TRUNCATE is slower. */
+export async function deleteAllRows(database: Queryable): Promise<void> {
   const { rows } = await database.query<{ name: string }>(
     `SELECT quote_ident(tablename) AS name FROM pg_tables
      WHERE schemaname = 'public' AND tablename <> $1`,
     [MIGRATIONS_TABLE],
   );
-  await database.query(`TRUNCATE ${rows.map((row) => row.name).join(', ')}`);
+  const deletions = rows.map(({ name }, index) => `deletion_${index} AS (DELETE FROM ${name})`);
+  await database.query(`WITH ${deletions.join(', ')} SELECT`);
 }

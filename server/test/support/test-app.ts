@@ -7,7 +7,7 @@ import { Database } from '../../src/database/database';
 import type { Mailer } from '../../src/mail/mailer';
 import { FakeClock } from './fake-clock';
 import { FakeMailer } from './fake-mailer';
-import { cloneDatabase, truncateTables } from './scratch-database';
+import { cloneDatabase, deleteAllRows } from './scratch-database';
 import { createTemporaryDirectory } from './temporary-directory';
 import { createTestEnvironment } from './test-environment';
 
@@ -70,7 +70,7 @@ export async function createTestApp(options: TestAppOptions = {}): Promise<TestA
     mailer,
     environment,
     reset: async () => {
-      await truncateTables(database);
+      await deleteAllRows(database);
       mailer.clearMails();
       clock.setCurrentTime(initialTime);
     },
