@@ -1,7 +1,7 @@
 /** The development entry point. It needs no native build, so it runs in Expo Go and in a browser. */
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { registerRootComponent } from 'expo';
-import { Platform, TextInput } from 'react-native';
+import { Platform } from 'react-native';
 
 import { readAppConfig } from '@/adapters/expoConfig';
 import { expoNetworkMonitor } from '@/adapters/expoNetworkMonitor';
@@ -13,6 +13,7 @@ import type { AppServices } from '@/services/appServices';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserPhotoPicker } from './browserPhotoPicker';
+import { BrowserSheetTextInput } from './BrowserSheetTextInput';
 import { FakeMapView } from './map/FakeMapView';
 import {
   consoleNotifier,
@@ -37,7 +38,7 @@ const services: AppServices = {
   photoPicker: isBrowser ? browserPhotoPicker : expoPhotoPicker,
   MapView: FakeMapView,
   DatePicker: isBrowser ? BrowserDatePicker : NativeDatePicker,
-  SheetTextInput: isBrowser ? TextInput : BottomSheetTextInput,
+  SheetTextInput: isBrowser ? BrowserSheetTextInput : BottomSheetTextInput,
 };
 
 registerRootComponent(() => <App services={services} />);

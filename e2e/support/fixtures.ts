@@ -24,6 +24,10 @@ export const test = baseTest.extend<{ app: AppDriver }>({
     await emulateSafeArea(page);
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
+    page.on('console', (message) => {
+      // React logs the error that an error boundary catches; network failures have no arguments.
+      if (message.type() === 'error' && message.args().length > 0) console.error(message.text());
+    });
 
     await runTest(app);
 

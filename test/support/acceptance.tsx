@@ -42,6 +42,8 @@ export function setUpServer(): void {
   let serverProcess: ChildProcessByStdio<null, Readable, null>;
 
   beforeAll(async () => {
+    // Real responses arrive at any time, so React must not expect every update inside act().
+    Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
     serverProcess = spawn(
       process.execPath,
       ['-r', '@swc-node/register', 'test/app-server/main.ts'],
