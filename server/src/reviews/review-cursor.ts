@@ -11,7 +11,7 @@ function isCursorPayload(value: unknown): value is [epochMs: number, reviewId: s
   if (!Array.isArray(value)) {
     return false;
   }
-  const [epochMs, reviewId]: unknown[] = value;
+  const [epochMs, reviewId] = value as unknown[];
   return (
     typeof epochMs === 'number' &&
     epochMs >= 0 &&

@@ -20,6 +20,7 @@ function EmailProperty(): PropertyDecorator {
       constraints: [
         {
           code: FieldErrorCode.INVALID_EMAIL,
+          limit: LIMITS.emailLength,
           requirement: `must be an email address of at most ${LIMITS.emailLength} characters`,
           isSatisfied: (value) =>
             typeof value === 'string' &&
