@@ -60,7 +60,7 @@ export const PlanRow = memo(function PlanRow({
             photo={plan.coverPhoto}
             category={plan.category}
             {...photoSize}
-            style={styles.photo}
+            style={[styles.photo, { minHeight: photoSize.height }]}
           />
           <View style={styles.content}>
             <View style={[styles.scheduleLine, hasAction && styles.actionClearance]}>
@@ -106,8 +106,8 @@ export const PlanRow = memo(function PlanRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, padding: 10, paddingRight: 14 },
-  photo: { borderRadius: radii.input },
-  content: { flex: 1, gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.xxs },
+  photo: { height: 'auto', borderRadius: radii.input },
+  content: { flex: 1, justifyContent: 'center', gap: 3 },
   scheduleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -121,5 +121,5 @@ const styles = StyleSheet.create({
   struckThrough: { textDecorationLine: 'line-through' },
   footer: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   byline: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  action: { position: 'absolute', top: 5, right: 0 },
+  action: { position: 'absolute', top: 2, right: 0 },
 });

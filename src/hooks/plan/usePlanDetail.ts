@@ -21,7 +21,8 @@ export function usePlanDetail(planId: string, initialOccurrenceId?: string): Pla
   const query = useGetPlanQuery({ id: planId }, { refetchOnMountOrArgChange: true });
   const { currentData: loadedDetail, isFetching, error, refetch } = query;
   const savedDetail = useSavedPlans().entries?.find(({ plan }) => plan.id === planId)?.plan;
-  const detail = loadedDetail ?? savedDetail;
+  // A detail restored from disk has no fulfilledTimeStamp, and is older than the saved copy.
+  const detail = query.fulfilledTimeStamp ? loadedDetail : (savedDetail ?? loadedDetail);
   const summary = useAppSelector(
     (state) => detail ?? selectCachedPlanSummary(state, planId, initialOccurrenceId),
   );

@@ -42,7 +42,8 @@ export function PlanDetailContent({
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
 
   const occurrence = detail ? dateSelection.selectedOccurrence : summary.occurrence;
-  const photos = detail?.photos ?? (summary.coverPhoto ? [summary.coverPhoto] : []);
+  const coverPhotos = summary.coverPhoto ? [summary.coverPhoto] : [];
+  const photos = detail?.photos.length ? detail.photos : coverPhotos;
 
   return (
     <View style={styles.screen}>

@@ -7,7 +7,7 @@ import { maxFontScales, spacing } from '@/theme';
 
 import { DateTile } from './DateTile';
 
-const BASE_TILE_WIDTH = 94;
+const BASE_TILE_WIDTH = 98;
 const TILE_GAP = spacing.sm;
 
 export function DateTiles({

@@ -57,7 +57,7 @@ export function RecommendationCard({
           >
             {signature}
           </Touchable>
-          <FollowButton creatorId={creator.id} />
+          <FollowButton creator={creator} />
         </View>
       )}
     </View>
