@@ -21,12 +21,18 @@ async function scrollToFooter(app: AppDriver, footerText: string): Promise<void>
   }).toPass();
 }
 
+async function pickDay(app: AppDriver, fieldLabel: string, day: string): Promise<void> {
+  await app.getButton(`${fieldLabel},`).click();
+  await app.page.getByTestId('date-picker').fill(day);
+  await app.getButton(app.t('common.done')).click();
+}
+
 test('home list', async ({ app, page }) => {
   await app.openPath('/', 'locationGranted');
   await page.getByTestId('open-now-row').getByRole('button').first().waitFor();
   await captureLoadedScreen(app, 'home');
 
-  await scrollFeed(app, 270);
+  await scrollFeed(app, 240);
   await app.captureScreen('home-open-now');
 
   await scrollToFooter(app, app.t('home.endOfList'));
@@ -102,4 +108,10 @@ test('filters', async ({ app, page }) => {
   await app.getButton(app.t('filters.noMatches')).click();
   await page.getByText(app.t('home.empty.today.title')).waitFor();
   await app.captureScreen('home-empty');
+
+  await app.getButton(app.t('filters.clear')).click();
+  await app.getButton(app.t('filters.title')).click();
+  await pickDay(app, app.t('filters.startDate'), '2027-01-20');
+  await pickDay(app, app.t('filters.endDate'), '2027-03-24');
+  await app.captureScreen('filters-date-range');
 });

@@ -1,11 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import type { LabeledAction } from '@/components/ui/TextButton';
 import { type IconName, radii, spacing, type Tone } from '@/theme';
+
+/** Below this window height, the large icon would push the action under the tab bar. */
+const SHORT_WINDOW_HEIGHT = 640;
 
 interface StateViewProps {
   icon?: IconName;
@@ -31,11 +40,14 @@ export function StateView({
   isCompact,
   style,
 }: StateViewProps): ReactElement {
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isLarge = !isCompact && !isShortWindow;
+
   return (
-    <View style={[styles.container, !isCompact && styles.fullContainer, style]}>
+    <View style={[styles.container, !isCompact && styles.fill, isLarge && styles.large, style]}>
       {illustration ??
         (icon && (
-          <IconTile icon={icon} tone={tone} size={isCompact ? 56 : 84} style={styles.iconDisc} />
+          <IconTile icon={icon} tone={tone} size={isLarge ? 84 : 56} style={styles.iconDisc} />
         ))}
       <View style={styles.texts}>
         <Text role="heading" variant={isCompact ? 'heading' : 'subtitle'} align="center">
@@ -64,7 +76,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
   },
-  fullContainer: { flexGrow: 1, gap: spacing.lg },
+  fill: { flexGrow: 1, paddingVertical: spacing.sm },
+  large: { gap: spacing.lg },
   iconDisc: { borderRadius: radii.pill },
   texts: { width: '100%', maxWidth: 290, gap: 6 },
   action: { minWidth: 180, maxWidth: '100%', paddingHorizontal: spacing.xl },

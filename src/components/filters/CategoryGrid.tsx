@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { CATEGORY_ICONS, PLAN_CATEGORIES } from '@/constants/categories';
+import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 import type { PlanCategory } from '@/store/api/api.generated';
 import { maxFontScales, radii, spacing, type Theme, useStyles, useTheme } from '@/theme';
 
@@ -27,6 +28,7 @@ export function CategoryGrid({
   const { t } = useTranslation();
   const { categoryColors } = useTheme();
   const styles = useStyles(createStyles);
+  const labelVariant = useIsNarrowWindow() ? 'caption' : 'label';
   const minWidth = MIN_TILE_WIDTH * Math.min(useWindowDimensions().fontScale, maxFontScales.text);
 
   return (
@@ -42,9 +44,12 @@ export function CategoryGrid({
             style={[styles.tile, { minWidth }, isSelected && styles.selectedTile]}
           >
             <Icon name={CATEGORY_ICONS[category]} size={22} tintColor={categoryColors[category]} />
-            <Text variant="label" align="center">
+            <Text variant={labelVariant} weight="semiBold" align="center">
               {t(`plan.categories.${category}`)}
             </Text>
+            {isSelected && (
+              <Icon name="checkmark-circle" size={16} color="primary" style={styles.checkmark} />
+            )}
           </Touchable>
         );
       })}
@@ -66,5 +71,6 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: radii.input,
       backgroundColor: colors.surface,
     },
+    checkmark: { position: 'absolute', top: 5, right: 5 },
     selectedTile: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   });

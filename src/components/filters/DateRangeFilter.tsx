@@ -6,7 +6,7 @@ import { DateField } from '@/components/ui/DateField';
 import { RemovableChip } from '@/components/ui/RemovableChip';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useToday } from '@/hooks/time/useNow';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 import type { PlanFilters } from '@/utils/filters/planFilters';
 
 interface DateRangeFilterProps {
@@ -23,6 +23,7 @@ export function DateRangeFilter({ filters, onChange }: DateRangeFilterProps): Re
     <View style={styles.section}>
       <SectionHeader
         title={t('filters.dates')}
+        style={styles.header}
         trailing={
           datePreset && (
             <RemovableChip
@@ -59,7 +60,9 @@ export function DateRangeFilter({ filters, onChange }: DateRangeFilterProps): Re
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm },
+  section: { gap: spacing.xxs, marginVertical: -spacing.xs },
+  // As high as the preset's chip, so that removing the chip moves nothing.
+  header: { minHeight: sizes.touchTarget },
   fields: { flexDirection: 'row', gap: spacing.sm },
   field: { flex: 1 },
 });

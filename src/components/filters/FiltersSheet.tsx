@@ -78,5 +78,5 @@ export function FiltersSheet({ onClose }: FiltersSheetProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  categorySection: { gap: spacing.sm, marginBottom: spacing.xs },
+  categorySection: { gap: spacing.sm, marginTop: -spacing.xs },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { useAppliedFilters } from '@/hooks/filters/useAppliedFilters';
 import { useNearMeFilter } from '@/hooks/filters/useNearMeFilter';
+import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 import type { IconName } from '@/theme';
 
 const DATE_CHIPS = [
@@ -21,12 +22,13 @@ export function QuickFilterChips({ isFloating }: QuickFilterChipsProps): ReactEl
   const { t } = useTranslation();
   const { filters, changeFilters } = useAppliedFilters();
   const nearMe = useNearMeFilter();
+  const isNarrowWindow = useIsNarrowWindow();
 
   function getChipIcon(
     icon: 'sunny' | 'calendar-clear' | 'navigate',
     isSelected: boolean,
   ): IconName | undefined {
-    if (isFloating) return undefined;
+    if (isFloating || isNarrowWindow) return undefined;
     return isSelected ? icon : `${icon}-outline`;
   }
 

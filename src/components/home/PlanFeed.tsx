@@ -1,10 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { PlanCard } from '@/components/plan/PlanCard';
+import { Divider } from '@/components/ui/Divider';
 import { usePlanFilters } from '@/hooks/filters/usePlanFilters';
 import { usePlanList } from '@/hooks/plan/usePlanList';
 import { useListContentStyle } from '@/hooks/ui/useListContentStyle';
@@ -26,6 +27,7 @@ type FeedItem = PlanSummaryDto | typeof OPEN_NOW_ROW;
 /** Home's paged list of the plans that match the applied filters. */
 export function PlanFeed(): ReactElement {
   const listRef = useRef<FlashListRef<FeedItem>>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   const contentPadding = useListContentStyle({ isTab: true });
   const filterParams = usePlanFilters();
   const planList = usePlanList(filterParams);
@@ -58,29 +60,34 @@ export function PlanFeed(): ReactElement {
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      testID="plan-feed"
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => (item === OPEN_NOW_ROW ? item : item.id)}
-      getItemType={(item) => (item === OPEN_NOW_ROW ? item : 'plan')}
-      // By default, a plan that a refresh adds at the top would stay above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={planList.loadNextPage}
-      onEndReachedThreshold={2}
-      refreshControl={<RefreshControl {...refreshControlProps} />}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, contentPadding]}
-      ListHeaderComponent={<PlanFeedHeader hasData={planList.plans !== undefined} />}
-      ListEmptyComponent={<PlanFeedEmptyState planList={planList} />}
-      ListFooterComponent={plans.length > 0 ? <PlanFeedFooter planList={planList} /> : null}
-    />
+    <>
+      <FlashList
+        ref={listRef}
+        testID="plan-feed"
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => (item === OPEN_NOW_ROW ? item : item.id)}
+        getItemType={(item) => (item === OPEN_NOW_ROW ? item : 'plan')}
+        // By default, a plan that a refresh adds at the top would stay above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.xs)}
+        onEndReached={planList.loadNextPage}
+        onEndReachedThreshold={2}
+        refreshControl={<RefreshControl {...refreshControlProps} />}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, contentPadding]}
+        ListHeaderComponent={<PlanFeedHeader hasData={planList.plans !== undefined} />}
+        ListEmptyComponent={<PlanFeedEmptyState planList={planList} />}
+        ListFooterComponent={plans.length > 0 ? <PlanFeedFooter planList={planList} /> : null}
+      />
+      {isScrolled && <Divider style={styles.headerEdge} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  headerEdge: { position: 'absolute', top: 0, left: 0, right: 0 },
   card: { paddingBottom: spacing.md },
 });

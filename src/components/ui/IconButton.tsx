@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type ColorName, type IconName, radii, sizes, type Theme, useStyles } from '@/theme';
 
@@ -13,7 +13,8 @@ export interface IconButtonProps {
   'aria-label': string;
   'aria-selected'?: boolean;
   onPress: () => void;
-  variant?: 'outlined' | 'floating' | 'plain';
+  /** `floating` lies on a map or a large photo, and `overlay`, a smaller disc, on a card's photo. */
+  variant?: 'outlined' | 'floating' | 'overlay' | 'plain';
   color?: ColorName;
   badgeCount?: number;
   /** Shows a spinner in place of the icon and ignores presses. */
@@ -41,9 +42,11 @@ export function IconButton({
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, variant !== 'plain' && styles[variant], style]}
+      style={[styles.button, style]}
     >
-      {isLoading ? <Spinner /> : <Icon name={icon} color={color} />}
+      <View style={[styles.disc, variant !== 'plain' && styles[variant]]}>
+        {isLoading ? <Spinner /> : <Icon name={icon} color={color} />}
+      </View>
       <CountBadge count={badgeCount} />
     </Touchable>
   );
@@ -51,13 +54,14 @@ export function IconButton({
 
 const createStyles = ({ colors, shadows }: Theme) =>
   StyleSheet.create({
-    button: {
-      width: sizes.touchTarget,
-      height: sizes.touchTarget,
+    button: { width: sizes.touchTarget, height: sizes.touchTarget },
+    disc: {
+      flex: 1,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radii.pill,
     },
     outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+    overlay: { margin: 3, backgroundColor: colors.surface },
     floating: { ...shadows.floating, backgroundColor: colors.surface },
   });

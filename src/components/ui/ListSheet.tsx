@@ -24,7 +24,7 @@ interface ListSheetProps<Item> extends Pick<FlatListProps<Item>, ListPropName> {
   headerAction?: ReactNode;
 }
 
-/** A tall bottom sheet with a virtualized list. */
+/** A tall bottom sheet with a virtualized list of cards. */
 export function ListSheet<Item>({
   isOpen,
   onClose,
@@ -36,7 +36,7 @@ export function ListSheet<Item>({
   if (!isOpen) return null;
 
   return (
-    <SheetModal title={title} height="85%" onClose={onClose}>
+    <SheetModal title={title} height="85%" background="background" onClose={onClose}>
       <SheetHeader title={title} action={headerAction} />
       <BottomSheetFlatList
         {...listProps}

@@ -40,7 +40,11 @@ export function Sheet({
         keyboardShouldPersistTaps="handled"
         stickyHeaderIndices={title ? [0] : undefined}
       >
-        {title ? <SheetHeader title={title} action={headerAction} /> : null}
+        {title ? (
+          <View style={styles.stickyHeader}>
+            <SheetHeader title={title} action={headerAction} />
+          </View>
+        ) : null}
         <View style={[styles.content, { paddingBottom: contentPaddingBottom }]}>{children}</View>
       </BottomSheetScrollView>
       {footer ? (
@@ -57,6 +61,7 @@ export function Sheet({
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
+    stickyHeader: { backgroundColor: colors.surface },
     content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
     footer: {
       position: 'absolute',
@@ -67,5 +72,7 @@ const createStyles = ({ colors }: Theme) =>
       paddingHorizontal: spacing.screen,
       paddingTop: spacing.sm,
       backgroundColor: colors.surface,
+      // Fades the content that scrolls under the footer.
+      boxShadow: `0 -4px 6px ${colors.surface}`,
     },
   });

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '@/hooks/ui/useAndroidBack';
-import { spacing } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './SheetParts';
 
@@ -22,6 +22,7 @@ interface SheetModalProps extends SheetDismissalProps {
   title?: string;
   /** A fixed height. Without it, the sheet is as high as its scrollable's content. */
   height?: `${number}%`;
+  background?: 'surface' | 'background';
   children: ReactNode;
 }
 
@@ -36,8 +37,10 @@ export function SheetModal({
   onDismissAttempt,
   title,
   height,
+  background = 'surface',
   children,
 }: SheetModalProps): ReactElement {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
 
@@ -79,6 +82,7 @@ export function SheetModal({
       accessibilityLabel={null}
       containerComponent={SheetContainer}
       backgroundComponent={SheetBackground}
+      backgroundStyle={{ backgroundColor: colors[background] }}
       handleComponent={SheetHandle}
       backdropComponent={(backdropProps) => (
         <SheetBackdrop {...backdropProps} onPress={requestClose} />

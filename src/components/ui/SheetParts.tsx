@@ -80,11 +80,7 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     container: { pointerEvents: 'box-none' },
     backdrop: { flex: 1, backgroundColor: colors.backdrop },
-    background: {
-      borderTopLeftRadius: radii.sheet,
-      borderTopRightRadius: radii.sheet,
-      backgroundColor: colors.surface,
-    },
+    background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
     handle: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: 11 },
     handleIndicator: {
       width: 40,
@@ -98,7 +94,6 @@ const createStyles = ({ colors }: Theme) =>
       alignItems: 'center',
       gap: spacing.md,
       paddingHorizontal: spacing.screen,
-      backgroundColor: colors.surface,
     },
     title: { flex: 1, paddingVertical: spacing.xs },
   });
