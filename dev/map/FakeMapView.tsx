@@ -1,4 +1,10 @@
-import { type ReactElement, useEffect, useImperativeHandle, type WheelEvent } from 'react';
+import {
+  type ReactElement,
+  useEffect,
+  useImperativeHandle,
+  useState,
+  type WheelEvent,
+} from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -42,6 +48,8 @@ function MapCanvas({
 }: MapViewProps & { size: Size }): ReactElement {
   const { camera, updateCamera, animateCamera } = useFakeCamera(initialCamera, onCameraChange);
   useImperativeHandle(ref, () => ({ moveCamera: animateCamera }));
+  // A browser clicks the marker on which a mouse drag began, unless it is remounted first.
+  const [dragCount, setDragCount] = useState(0);
 
   const pan = Gesture.Pan()
     .runOnJS(true)
@@ -49,7 +57,8 @@ function MapCanvas({
     .minDistance(MAX_TAP_DISTANCE)
     .onChange(({ changeX, changeY }) =>
       updateCamera((current) => panCamera(current, { x: -changeX, y: -changeY })),
-    );
+    )
+    .onEnd(() => setDragCount((count) => count + 1));
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onChange(({ scaleChange, focalX: x, focalY: y }) =>
@@ -83,7 +92,7 @@ function MapCanvas({
           </View>
         </GestureDetector>
         {markers.map((marker) => (
-          <View key={marker.id} style={getMarkerStyle(marker, camera, size)}>
+          <View key={`${marker.id}:${dragCount}`} style={getMarkerStyle(marker, camera, size)}>
             {marker.element}
           </View>
         ))}

@@ -11,8 +11,8 @@ export const CITY_BOUNDS = {
   north: LIMITS.maxLatitude,
 };
 
-/** From the old town to the beaches: what the map shows first. */
-export const CITY_CORE_BOUNDS = { west: -0.388, south: 39.45, east: -0.327, north: 39.49 };
+/** From the old town to the Ciutat de les Arts: what the map shows first. */
+export const CITY_CORE_BOUNDS = { west: -0.381, south: 39.459, east: -0.352, north: 39.479 };
 
 export const MIN_ZOOM = 10;
 export const MAX_ZOOM = 18;

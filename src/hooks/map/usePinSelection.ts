@@ -9,7 +9,6 @@ import type { MapCamera } from './useMapCamera';
 const PREVIEW_HEIGHT = 150;
 
 interface PinSelection<Pin> {
-  /** Undefined too while the selected plan is not among the pins. */
   selectedPin: Pin | undefined;
   selectPlan: (planId: string | null) => void;
 }
@@ -21,6 +20,8 @@ export function usePinSelection<Pin extends PlanPinDto>(
 ): PinSelection<Pin> {
   const [selectedPlanId, selectPlan] = useState<string | null>(null);
   const selectedPin = pins.find(({ id }) => id === selectedPlanId);
+  // A filter that removes the selected plan also ends the selection.
+  if (selectedPlanId !== null && !selectedPin) selectPlan(null);
 
   const revealSelectedPin = useEffectEvent(() => {
     if (!selectedPin) return;

@@ -12,7 +12,13 @@ import { AreaSelector } from './AreaSelector';
 /** The height of the two rows of controls, below the safe area. */
 export const MAP_HEADER_HEIGHT = spacing.sm + 2 * sizes.touchTarget + spacing.xs;
 
-export function MapHeader({ onAreaSelect }: { onAreaSelect: () => void }): ReactElement {
+interface MapHeaderProps {
+  /** Without pins there is no cached content for the offline banner to describe. */
+  hasPins: boolean;
+  onAreaSelect: () => void;
+}
+
+export function MapHeader({ hasPins, onAreaSelect }: MapHeaderProps): ReactElement {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
 
@@ -23,7 +29,7 @@ export function MapHeader({ onAreaSelect }: { onAreaSelect: () => void }): React
         <FiltersButton isFloating />
       </View>
       <MapFilterChips />
-      <OfflineBanner style={styles.banner} />
+      {hasPins && <OfflineBanner style={styles.banner} />}
     </View>
   );
 }

@@ -25,7 +25,7 @@ export function MapScreen(): ReactElement {
     <PlanMap
       pins={pins}
       focusBounds={focusBounds}
-      header={<MapHeader onAreaSelect={focusRegion} />}
+      header={<MapHeader hasPins={pins.length > 0} onAreaSelect={focusRegion} />}
       topInset={insets.top + MAP_HEADER_HEIGHT}
       message={message}
       fallback={<FallbackPlanList pins={pins} message={message} />}

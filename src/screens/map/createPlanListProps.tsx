@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PlanRow } from '@/components/plan/PlanRow';
 import { PlanRowSkeleton } from '@/components/plan/PlanRowSkeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { Spinner } from '@/components/ui/Spinner';
@@ -9,7 +8,7 @@ import type { PlanList } from '@/hooks/plan/usePlanList';
 import type { PlanPinDto, PlanSummaryDto } from '@/store/api/api.generated';
 import { spacing } from '@/theme';
 
-import { CachedPlanRow } from './CachedPlanRow';
+import { PinRow } from './PinRow';
 
 type PlanListItem = PlanSummaryDto | PlanPinDto;
 
@@ -33,8 +32,7 @@ export function createPlanListProps(
   return {
     data: isLoading ? [] : (plans ?? pins),
     keyExtractor: ({ id }) => id,
-    renderItem: ({ item }) =>
-      'title' in item ? <PlanRow plan={item} /> : <CachedPlanRow pin={item} />,
+    renderItem: ({ item }) => <PinRow pin={item} />,
     onEndReached: loadNextPage,
     ListEmptyComponent: isLoading ? (
       <SkeletonGroup style={styles.skeleton}>

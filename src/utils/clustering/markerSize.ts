@@ -31,6 +31,7 @@ export const PIN_METRICS = {
 
 export const CLUSTER_METRICS = {
   anchor: { x: 0.5, y: 0.5 },
+  minWidth: 48,
   paddingHorizontal: 9,
   paddingVertical: 6,
   iconSize: 13,
@@ -98,7 +99,7 @@ export function measureMarker(group: PinGroup, { language, fontScale }: LabelOpt
   );
   const height = (rows.length * countFontSize + priceFontSize) * fontScale * LINE_HEIGHT_RATIO;
   return {
-    width: Math.ceil(width + 2 * paddingHorizontal),
+    width: Math.max(Math.ceil(width + 2 * paddingHorizontal), CLUSTER_METRICS.minWidth),
     height: Math.ceil(height + 2 * paddingVertical),
   };
 }

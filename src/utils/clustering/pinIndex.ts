@@ -6,11 +6,11 @@ import { type Bounds, toBoundingBox } from '@/utils/geo/bounds';
 
 import { createPinGroup, mergePinGroups, type PinGroup } from './pinGroup';
 
-/**
- * In points. It is smaller than any marker: the index only reduces the number of groups whose
- * rectangles have to be compared.
- */
-const CLUSTER_RADIUS = 36;
+// The index only reduces the number of rectangles to compare. Within the fine radius, in points,
+// markers always collide. The coarse one also joins a few that would fit, but is faster.
+const FINE_RADIUS = 20;
+const COARSE_RADIUS = 38;
+const MAX_FINE_PIN_COUNT = 600;
 
 interface GroupProperties {
   group: PinGroup;
@@ -22,7 +22,7 @@ export function buildPinIndex(pins: readonly PlanPinDto[]): PinIndex {
   const index: PinIndex = new Supercluster({
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
-    radius: CLUSTER_RADIUS,
+    radius: pins.length <= MAX_FINE_PIN_COUNT ? FINE_RADIUS : COARSE_RADIUS,
     reduce: (accumulated, { group }) => {
       accumulated.group = mergePinGroups(accumulated.group, group);
     },

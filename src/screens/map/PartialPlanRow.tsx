@@ -16,13 +16,13 @@ import { radii, spacing } from '@/theme';
 import { formatPinLabel } from '@/utils/clustering/markerLabels';
 import { formatPriceLabel } from '@/utils/price/formatPriceLabel';
 
-interface PinSummaryRowProps {
+interface PartialPlanRowProps {
   pin: PlanPinDto;
   isLoading: boolean;
 }
 
 /** The category and price of a plan whose summary is loading or cannot be loaded. */
-export function PinSummaryRow({ pin, isLoading }: PinSummaryRowProps): ReactElement {
+export function PartialPlanRow({ pin, isLoading }: PartialPlanRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const photoSize = useRowPhotoSize();
