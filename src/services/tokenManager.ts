@@ -16,7 +16,7 @@ function isAccessTokenExpired(accessToken: string): boolean {
   }
 }
 
-/** Holds the session's tokens, which never enter the Redux state, and rotates them. */
+/** Holds the session's tokens outside the persisted state, and rotates them. */
 export class TokenManager {
   /** Undefined until the storage has been read. */
   private tokens: SessionTokens | null | undefined;

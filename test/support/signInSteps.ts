@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { testApi } from './acceptance';
 import { enterText, openTab, pressButton } from './interactions';
@@ -21,7 +21,6 @@ export async function signOutFromProfile(): Promise<void> {
   await openTab('Profile');
   await pressButton('Sign out');
   await screen.findByText('Sign out?');
-  const [confirmButton] = screen.getAllByRole('button', { name: 'Sign out' }).slice(-1);
-  fireEvent.press(confirmButton);
+  await pressButton('Sign out');
   await screen.findByText('Make València yours');
 }

@@ -40,16 +40,22 @@ const SECTIONS = [
   },
 ] as const;
 
+interface AboutSectionsProps {
+  /** Omits the cards, for a sheet whose background is already the cards' color. */
+  isFlat?: boolean;
+}
+
 /** The privacy notice, the terms and the credits, shared by About and the sign-in sheet. */
-export function AboutSections(): ReactElement {
+export function AboutSections({ isFlat = false }: AboutSectionsProps): ReactElement {
   const { t } = useTranslation();
+  const Container = isFlat ? View : Card;
 
   return (
     <>
       {SECTIONS.map((section) => (
         <View key={section.name} style={styles.section}>
           <SectionHeader title={t(`about.sections.${section.name}`)} />
-          <Card isPadded style={styles.topics}>
+          <Container style={[styles.topics, !isFlat && styles.card]}>
             {section.topics.map(({ name, icon }) => (
               <View key={name} style={styles.topic}>
                 <IconTile icon={icon} />
@@ -61,10 +67,12 @@ export function AboutSections(): ReactElement {
                 </View>
               </View>
             ))}
-          </Card>
+          </Container>
         </View>
       ))}
-      <SupportRow />
+      <Container style={!isFlat && styles.card}>
+        <SupportRow />
+      </Container>
     </>
   );
 }
@@ -72,6 +80,7 @@ export function AboutSections(): ReactElement {
 const styles = StyleSheet.create({
   section: { gap: spacing.sm, marginTop: spacing.sm },
   topics: { gap: spacing.lg },
+  card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   topic: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, gap: spacing.xxs },
 });

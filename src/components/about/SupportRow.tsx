@@ -2,7 +2,6 @@ import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/services/ServicesContext';
 import { showToast } from '@/services/toast';
@@ -16,14 +15,12 @@ export function SupportRow(): ReactElement {
   }
 
   return (
-    <ListGroup>
-      <ListRow
-        role="link"
-        icon="mail-outline"
-        title={t('about.support')}
-        subtitle={email}
-        onPress={composeMail}
-      />
-    </ListGroup>
+    <ListRow
+      role="link"
+      icon="mail-outline"
+      title={t('about.support')}
+      subtitle={email}
+      onPress={composeMail}
+    />
   );
 }

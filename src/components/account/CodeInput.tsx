@@ -57,7 +57,6 @@ export function CodeInput({
           autoComplete="one-time-code"
           inputMode="numeric"
           caretHidden
-          selection={{ start: code.length, end: code.length }}
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
@@ -81,6 +80,7 @@ const createStyles = ({ colors }: Theme) =>
     },
     activeBox: { borderWidth: 2, borderColor: colors.primary },
     invalidBox: { borderColor: colors.critical },
-    // iOS sends no touches to a view whose opacity is below 0.01.
-    input: { opacity: 0.02, color: colors.transparent },
+    // iOS sends no touches to a view whose opacity is below 0.01. With a tiny font, every tap
+    // puts the caret after the last digit.
+    input: { opacity: 0.02, fontSize: 1, color: colors.transparent },
   });

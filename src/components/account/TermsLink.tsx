@@ -37,7 +37,7 @@ export function TermsLink(): ReactElement {
         title={t('about.title')}
         footer={<Button label={t('common.done')} onPress={closeTerms} />}
       >
-        <AboutSections />
+        <AboutSections isFlat />
       </Sheet>
     </>
   );

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { PostcardIllustration } from '@/components/account/PostcardIllustration';
 import { useRequireAccount } from '@/hooks/account/useRequireAccount';
+import { useIsShortWindow } from '@/hooks/ui/useIsShortWindow';
 import type { SignInReason } from '@/store/slices/accountPromptSlice';
-import type { IconName } from '@/theme';
+import { spacing, type IconName } from '@/theme';
 
 import { StateView } from './StateView';
 
@@ -25,16 +27,22 @@ interface SignInInvitationProps {
 export function SignInInvitation({ reason, isCompact }: SignInInvitationProps): ReactNode {
   const { t } = useTranslation();
   const requireAccount = useRequireAccount();
+  const isShortWindow = useIsShortWindow();
   const icon = BADGE_ICONS[reason] ?? 'bookmark';
 
   return (
     <StateView
-      icon={icon}
-      illustration={<PostcardIllustration badgeIcon={icon} isCompact={isCompact} />}
+      illustration={
+        <PostcardIllustration badgeIcon={icon} isCompact={isCompact || isShortWindow} />
+      }
       title={t(`account.reasons.${reason}.title`)}
       message={t(`account.reasons.${reason}.message`)}
       action={{ label: t('account.signIn'), onPress: () => requireAccount(reason) }}
-      isCompact={isCompact}
+      style={isCompact && styles.compact}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  compact: { gap: spacing.md, paddingVertical: spacing.lg },
+});

@@ -16,10 +16,12 @@ export function useSignInCodeForm(email: string, onSignedIn: () => void): Single
   const [verifySignInCode] = useVerifySignInCodeMutation();
 
   async function verifyCode(code: string): Promise<string | undefined> {
-    const { data, error } = await verifySignInCode({ verifySignInCodeDto: { email, code } });
-    if (!data) return getErrorMessage(error, t);
-
-    await dispatch(startSession(data));
+    try {
+      const session = await verifySignInCode({ verifySignInCodeDto: { email, code } }).unwrap();
+      await dispatch(startSession(session));
+    } catch (error) {
+      return getErrorMessage(error, t);
+    }
     onSignedIn();
     return undefined;
   }

@@ -8,6 +8,7 @@ import { SignInInvitation } from '@/components/feedback/SignInInvitation';
 import { ReviewQueueRow } from '@/components/moderation/ReviewQueueRow';
 import { AccountCard } from '@/components/profile/AccountCard';
 import { BecomeCreatorCard } from '@/components/profile/BecomeCreatorCard';
+import { BlockedRow } from '@/components/profile/BlockedRow';
 import { CreatorEntries } from '@/components/profile/CreatorEntries';
 import { DeleteAccountButton } from '@/components/profile/DeleteAccountButton';
 import { FollowingRow } from '@/components/profile/FollowingRow';
@@ -45,13 +46,12 @@ export function ProfileScreen(): ReactElement {
         </ListGroup>
       )}
 
+      <ReminderRestrictionBanner />
       <ListGroup>
         {user && <RemindersRow user={user} />}
         <PreferenceRows />
         {user && <FollowingRow />}
       </ListGroup>
-
-      <ReminderRestrictionBanner />
 
       {(!user || user.role === 'member') && <BecomeCreatorCard />}
 
@@ -61,13 +61,7 @@ export function ProfileScreen(): ReactElement {
           title={t('about.title')}
           onPress={() => navigation.navigate('About')}
         />
-        {user && (
-          <ListRow
-            icon="ban-outline"
-            title={t('profile.blocked')}
-            onPress={() => navigation.navigate('Blocked')}
-          />
-        )}
+        {user && <BlockedRow />}
         {user && <SignOutRow />}
       </ListGroup>
 

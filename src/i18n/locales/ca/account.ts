@@ -5,7 +5,7 @@ export const account: Translations['account'] = {
   reasons: {
     save: {
       title: 'Inicia sessió per a guardar este pla',
-      message: "Tin-lo en una col·lecció teua i troba'l amb un toc.",
+      message: "Guarda'l en una col·lecció i tin-lo a mà, fins i tot sense connexió.",
       codeMessage: 'Escriu el codi que hem enviat a <bold>{{email}}</bold> i et guardem este pla.',
     },
     collections: {

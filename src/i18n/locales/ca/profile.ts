@@ -32,7 +32,7 @@ export const profile: Translations['profile'] = {
   },
   newPlan: {
     title: 'Nou pla',
-    subtitle: "Recomana el que més t'agrada",
+    subtitle: "Compartix el que més t'agrada",
   },
   managePlans: 'Gestiona els plans',
   creatorPage: 'Pàgina i estadístiques',

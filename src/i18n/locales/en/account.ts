@@ -3,7 +3,7 @@ export const account = {
   reasons: {
     save: {
       title: 'Sign in to save this plan',
-      message: 'Keep it in a collection of your own and find it again in a tap.',
+      message: 'Keep it in a collection of your own, and have it at hand even offline.',
       codeMessage:
         "Enter the code we sent to <bold>{{email}}</bold> and we'll save this plan for you.",
     },

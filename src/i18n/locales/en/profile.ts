@@ -30,7 +30,7 @@ export const profile = {
   },
   newPlan: {
     title: 'New plan',
-    subtitle: 'Recommend something you love',
+    subtitle: 'Share something you love',
   },
   managePlans: 'Manage plans',
   creatorPage: 'My page and statistics',

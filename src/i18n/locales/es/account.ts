@@ -5,7 +5,7 @@ export const account: Translations['account'] = {
   reasons: {
     save: {
       title: 'Inicia sesión para guardar este plan',
-      message: 'Tenlo en una colección tuya y encuéntralo con un toque.',
+      message: 'Guárdalo en una colección y tenlo a mano, incluso sin conexión.',
       codeMessage:
         'Escribe el código que hemos enviado a <bold>{{email}}</bold> y te guardamos este plan.',
     },

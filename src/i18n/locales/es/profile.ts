@@ -32,7 +32,7 @@ export const profile: Translations['profile'] = {
   },
   newPlan: {
     title: 'Nuevo plan',
-    subtitle: 'Recomienda algo que te encante',
+    subtitle: 'Comparte algo que te encante',
   },
   managePlans: 'Gestionar planes',
   creatorPage: 'Mi página y estadísticas',
