@@ -1,11 +1,8 @@
 import { createSignedInPhone, launchApp, setUpServer, testApi } from '@test/support/acceptance';
+import { pressButton, pressControl } from '@test/support/interactions';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 setUpServer();
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openFiltersSheet(): Promise<void> {
   await launchApp();
@@ -20,7 +17,7 @@ it('check 2: the Free filter shows a member only free plans, each labelled "Free
   await screen.findByText('Tower visit');
 
   await pressButton('Filters');
-  fireEvent.press(screen.getByRole('radio', { name: 'Free' }));
+  await pressControl('radio', 'Free');
   await pressButton('Show 2 plans');
 
   for (const name of [/^Open-air cinema/, /^Garden walk/]) {
@@ -40,7 +37,7 @@ describe('with plans at 14.99, 15 and 15.01 €', () => {
   });
 
   it('leaves 15 € out of Under 15 €', async () => {
-    fireEvent.press(screen.getByRole('radio', { name: 'Under 15 €' }));
+    await pressControl('radio', 'Under 15 €');
     await pressButton('Show 1 plan');
 
     expect(await screen.findByText('Costs 14.99')).toBeOnTheScreen();
@@ -54,7 +51,7 @@ describe('with plans at 14.99, 15 and 15.01 €', () => {
   });
 
   it('restores the full count on Reset', async () => {
-    fireEvent.press(screen.getByRole('radio', { name: 'Free' }));
+    await pressControl('radio', 'Free');
     await screen.findByRole('button', { name: 'No plans match' });
 
     await pressButton('Reset');
@@ -63,7 +60,7 @@ describe('with plans at 14.99, 15 and 15.01 €', () => {
   });
 
   it('discards the edits when the sheet is dismissed', async () => {
-    fireEvent.press(screen.getByRole('radio', { name: 'Free' }));
+    await pressControl('radio', 'Free');
     await screen.findByRole('button', { name: 'No plans match' });
 
     fireEvent(screen.getByRole('heading', { name: 'Filters' }), 'accessibilityEscape');
@@ -78,8 +75,8 @@ it('removes one category with its chip and keeps the other', async () => {
   await testApi.createPublishedPlan({ title: 'Kite day', category: 'beach' });
   await testApi.createPublishedPlan({ title: 'Book fair', category: 'market' });
   await openFiltersSheet();
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Kids' }));
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Beach' }));
+  await pressControl('checkbox', 'Kids');
+  await pressControl('checkbox', 'Beach');
   await pressButton('Show 2 plans');
 
   await pressButton('Remove Kids');
@@ -118,7 +115,7 @@ it('keeps only open venues under Open now', async () => {
   });
   await openFiltersSheet();
 
-  fireEvent.press(screen.getByRole('switch', { name: 'Open now' }));
+  await pressControl('switch', 'Open now');
   await pressButton('Show 1 plan');
 
   expect(await screen.findByText(/venue$/)).toHaveTextContent('Lunch venue');

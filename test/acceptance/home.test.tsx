@@ -1,5 +1,6 @@
 import { createPhone, launchApp, setOnline, setUpServer, testApi } from '@test/support/acceptance';
 import type { FakeServices } from '@test/support/fakeServices';
+import { pressButton } from '@test/support/interactions';
 import {
   fireEvent,
   screen,
@@ -108,7 +109,7 @@ describe('the list', () => {
     });
     await launchApp();
 
-    fireEvent.press(screen.getByRole('button', { name: chipName }));
+    await pressButton(chipName);
 
     expect(await screen.findByText(/^Concert/)).toHaveTextContent(expectedTitle);
   });
@@ -129,7 +130,7 @@ describe('the Open now row', () => {
   });
 
   it('gives way to the Open now filter on See all', async () => {
-    fireEvent.press(await screen.findByRole('button', { name: 'See all places open now' }));
+    await pressButton('See all places open now');
 
     expect(await screen.findByText('Lunch venue')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Remove Open now' })).toBeOnTheScreen();
@@ -182,9 +183,9 @@ describe('search', () => {
     await launchWithPlans();
     typeSearchText('opera');
     await screen.findByText('No plans for that search');
-    fireEvent.press(screen.getByRole('button', { name: 'Today' }));
+    await pressButton('Today');
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Clear filters' }));
+    await pressButton('Clear filters');
 
     expect(await screen.findByText('Book fair')).toBeOnTheScreen();
     expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
@@ -207,7 +208,7 @@ describe('Near me', () => {
   });
 
   it('lists the plans within 2 km by distance', async () => {
-    fireEvent.press(screen.getByRole('button', { name: 'Near me' }));
+    await pressButton('Near me');
 
     expect(await screen.findByText('300 m')).toBeOnTheScreen();
     expect(screen.getAllByText(/^Walk/).map(({ props }) => props.children)).toEqual([
@@ -219,7 +220,7 @@ describe('Near me', () => {
   it('is hidden once permission is denied', async () => {
     phone.locationProvider.promptResult = 'denied';
 
-    fireEvent.press(screen.getByRole('button', { name: 'Near me' }));
+    await pressButton('Near me');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Allow location/);
     expect(screen.queryByRole('button', { name: 'Near me' })).toBeNull();
@@ -231,7 +232,7 @@ describe('Near me', () => {
   ])('stays off and explains itself when %s', async (_condition, position, expectedMessage) => {
     phone.locationProvider.position = position;
 
-    fireEvent.press(screen.getByRole('button', { name: 'Near me' }));
+    await pressButton('Near me');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
     expect(screen.getByRole('button', { name: 'Near me' })).not.toBeSelected();

@@ -1,20 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  type StyleProp,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import type { LabeledAction } from '@/components/ui/TextButton';
+import { useIsShortWindow } from '@/hooks/ui/useIsShortWindow';
 import { type IconName, radii, spacing, type Tone } from '@/theme';
-
-/** Below this window height, the large icon would push the action under the tab bar. */
-const SHORT_WINDOW_HEIGHT = 640;
 
 interface StateViewProps {
   icon?: IconName;
@@ -40,7 +32,7 @@ export function StateView({
   isCompact,
   style,
 }: StateViewProps): ReactElement {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const isLarge = !isCompact && !isShortWindow;
 
   return (

@@ -71,6 +71,9 @@ export function SheetModal({
       snapPoints={height && [height]}
       enableDynamicSizing={!height}
       enablePanDownToClose={isDismissible}
+      // A sheet stops at its full height, so it needs no hidden padding for a drag beyond it.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
       // Leaves horizontal drags to sliders and chip rows.
