@@ -22,6 +22,11 @@ CREATE FUNCTION project_position(lat double precision, lon double precision) RET
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
 RETURN point((lon + 0.375) * 111195 * cosd(lat), (lat - 39.47) * 111195);
 
+-- The format of JavaScript's toISOString, whatever the session's time zone.
+CREATE FUNCTION format_instant(instant timestamptz) RETURNS text
+LANGUAGE sql STABLE STRICT PARALLEL SAFE
+RETURN to_char(instant AT TIME ZONE INTERVAL '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+
 -- Live content. A plan has a row from its first approval on, and the row is never deleted.
 CREATE TABLE plans (
   id uuid PRIMARY KEY,
@@ -57,6 +62,9 @@ CREATE TABLE plans (
   address text NOT NULL,
   website_url text,
   body text NOT NULL,
+  -- Derived: the opening hours and the uncancelled occurrences, in the API's order and format.
+  opening_hours_json json NOT NULL DEFAULT '[]',
+  occurrences_json json NOT NULL DEFAULT '[]',
   CONSTRAINT plans_published_creator_check CHECK (status = 'archived' OR creator_id IS NOT NULL)
 );
 
@@ -65,6 +73,10 @@ CREATE INDEX plans_projected_position_idx ON plans USING gist (projected_positio
   WHERE status = 'published';
 CREATE INDEX plans_venue_order_idx ON plans (published_at, id)
   WHERE status = 'published' AND open_minutes IS NOT NULL;
+-- Covers the pins and the area totals.
+CREATE INDEX plans_pins_idx ON plans (lat, id)
+  INCLUDE (lon, last_ends_at, category, area, price_min, price_max)
+  WHERE status = 'published';
 
 CREATE TABLE occurrences (
   id uuid PRIMARY KEY,
@@ -84,8 +96,9 @@ CREATE TABLE occurrences (
   UNIQUE (plan_id, id)
 );
 
+-- Covers the list's columns, so that the planner prefers its order to a bitmap scan and a sort.
 CREATE INDEX occurrences_start_order_idx
-  ON occurrences (starts_at, plan_id, previous_ends_at, effective_ends_at)
+  ON occurrences (starts_at, plan_id, previous_ends_at, effective_ends_at) INCLUDE (id, ends_at)
   WHERE NOT is_cancelled;
 CREATE INDEX occurrences_effective_ends_at_idx ON occurrences (effective_ends_at, starts_at)
   WHERE NOT is_cancelled;

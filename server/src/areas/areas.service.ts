@@ -1,7 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { Clock } from '../common/clock';
 import type { PlanFilterQueryDto } from '../plans/dto/plan-filter-query.dto';
-import { parsePlanFilter } from '../plans/filter/plan-filter';
+import { PlanFilterResolver } from '../plans/filter/plan-filter-resolver';
 import { AREAS } from './areas';
 import { AreasRepository } from './areas.repository';
 import type { AreaListDto } from './dto/area.dto';
@@ -10,12 +9,12 @@ import type { AreaListDto } from './dto/area.dto';
 export class AreasService {
   constructor(
     private readonly areasRepository: AreasRepository,
-    private readonly clock: Clock,
+    private readonly planFilterResolver: PlanFilterResolver,
   ) {}
 
   /** Ignores the `area` filter, so that each count is what selecting that area would give. */
   async listAreas(query: PlanFilterQueryDto): Promise<AreaListDto> {
-    const filter = parsePlanFilter(query, this.clock.getCurrentTime());
+    const filter = await this.planFilterResolver.resolveFilter(query);
     const totals = await this.areasRepository.listAreaTotals({ ...filter, area: undefined });
     const items = AREAS.map(({ id, name, neighbourhoods }) => {
       const total = totals.find((row) => row.area === id);

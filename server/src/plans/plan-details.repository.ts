@@ -1,26 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { prepareStatement, type Queryable } from '../database/queryable';
-import {
-  OCCURRENCE_COLUMNS,
-  type OccurrenceRow,
-  OPENING_HOURS_JSON,
-  PLAN_COLUMNS,
-  type PlanDetailRow,
-} from './plan-rows';
+import type { OccurrenceDetailDto } from './dto/occurrence.dto';
+import { OCCURRENCE_DETAIL_COLUMNS, PLAN_COLUMNS, type PlanDetailRow } from './plan-rows';
 
 const SELECT_PLAN_DETAILS = `
   SELECT ${PLAN_COLUMNS}, plans.status, plans.body, plans.recommendation, plans.address,
     plans.website_url, plans.photos, creators.follower_count,
-    ${OPENING_HOURS_JSON} AS opening_hours,
-    (
-      SELECT coalesce(json_agg(occurrence), '[]')
-      FROM (
-        SELECT ${OCCURRENCE_COLUMNS} FROM occurrences
-        WHERE plan_id = plans.id AND NOT is_cancelled
-        ORDER BY starts_at, id
-      ) AS occurrence
-    ) AS occurrences
+    plans.opening_hours_json AS opening_hours, plans.occurrences_json AS occurrences
   FROM plans
   LEFT JOIN users ON users.id = plans.creator_id
   LEFT JOIN creators ON creators.user_id = plans.creator_id`;
@@ -48,9 +35,9 @@ export class PlanDetailsRepository {
     return rows;
   }
 
-  async listOccurrences(occurrenceIds: string[]): Promise<OccurrenceRow[]> {
-    const { rows } = await this.database.query<OccurrenceRow>(
-      `SELECT ${OCCURRENCE_COLUMNS} FROM occurrences WHERE id = ANY($1)`,
+  async listOccurrences(occurrenceIds: string[]): Promise<OccurrenceDetailDto[]> {
+    const { rows } = await this.database.query<OccurrenceDetailDto>(
+      `SELECT ${OCCURRENCE_DETAIL_COLUMNS} FROM occurrences WHERE id = ANY($1)`,
       [occurrenceIds],
     );
     return rows;

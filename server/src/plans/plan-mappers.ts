@@ -1,10 +1,10 @@
 import { toPhotoDto } from '../media/photo';
-import type { OccurrenceDetailDto, OccurrenceDto } from './dto/occurrence.dto';
+import type { OccurrenceDto } from './dto/occurrence.dto';
 import type { PlanDetailDto } from './dto/plan-detail.dto';
 import type { PlanSummaryDto } from './dto/plan-summary.dto';
 import type { PlanFilter } from './filter/plan-filter';
 import type { PlanContent } from './plan-content';
-import type { FeedRow, OccurrenceRow, OccurrenceTimes, PlanDetailRow, PlanRow } from './plan-rows';
+import type { FeedRow, PlanDetailRow, PlanRow } from './plan-rows';
 import { findDayHours } from './schedule/day-hours';
 import { parseMultirange } from './schedule/open-minutes';
 import { getOpenStatus } from './schedule/open-status';
@@ -17,26 +17,31 @@ export interface MappingContext {
 /** The fields of a summary that depend on the request's filters. */
 type FilteredFields = Pick<PlanSummaryDto, 'occurrence' | 'dayHours' | 'distanceMeters'>;
 
-function toIsoString(timestamp: Date | string): string {
-  return new Date(timestamp).toISOString();
-}
-
-function toOccurrenceDto(id: string, times: OccurrenceTimes): OccurrenceDto {
+function toFeedOccurrence(row: FeedRow): OccurrenceDto | null {
+  if (row.occurrence_id === null) {
+    return null;
+  }
   return {
-    id,
-    startsAt: toIsoString(times.starts_at),
-    endsAt: times.ends_at && toIsoString(times.ends_at),
-    effectiveEndsAt: toIsoString(times.effective_ends_at),
+    id: row.occurrence_id,
+    startsAt: row.starts_at,
+    endsAt: row.ends_at,
+    effectiveEndsAt: row.effective_ends_at,
   };
 }
 
-export function toOccurrenceDetailDto(row: OccurrenceRow): OccurrenceDetailDto {
-  return {
-    ...toOccurrenceDto(row.id, row),
-    firstDay: row.first_day,
-    lastDay: row.last_day,
-    isCancelled: row.is_cancelled,
-  };
+/** `occurrences` are ordered by start. */
+export function findNextOrLastOccurrence(
+  occurrences: OccurrenceDto[],
+  now: Date,
+): OccurrenceDto | null {
+  const occurrence =
+    occurrences.find((item) => Date.parse(item.effectiveEndsAt) > now.getTime()) ??
+    occurrences.at(-1);
+  if (!occurrence) {
+    return null;
+  }
+  const { id, startsAt, endsAt, effectiveEndsAt } = occurrence;
+  return { id, startsAt, endsAt, effectiveEndsAt };
 }
 
 function toPlanSummaryDto(
@@ -73,7 +78,7 @@ export function toFeedItem(
 ): PlanSummaryDto {
   const { dateWindow, origin } = filter;
   const fields: FilteredFields = {
-    occurrence: row.occurrence_id === null ? null : toOccurrenceDto(row.occurrence_id, row),
+    occurrence: toFeedOccurrence(row),
     dayHours: dateWindow && row.opening_hours ? findDayHours(row.opening_hours, dateWindow) : null,
     distanceMeters: origin && Math.round(row.sort_value),
   };
@@ -81,22 +86,19 @@ export function toFeedItem(
 }
 
 export function toPlanDetailDto(row: PlanDetailRow, context: MappingContext): PlanDetailDto {
-  const nextOrLast =
-    row.occurrences.find((occurrence) => new Date(occurrence.effective_ends_at) > context.now) ??
-    row.occurrences.at(-1);
-  const occurrence = nextOrLast ? toOccurrenceDto(nextOrLast.id, nextOrLast) : null;
-  return {
-    ...toPlanSummaryDto(row, { occurrence, dayHours: null }, context),
+  const occurrence = findNextOrLastOccurrence(row.occurrences, context.now);
+  const summary = toPlanSummaryDto(row, { occurrence, dayHours: null }, context);
+  return Object.assign(summary, {
     body: row.body,
     recommendation: row.recommendation,
     address: row.address,
     websiteUrl: row.website_url,
     photos: row.photos.map((photo) => toPhotoDto(photo, context.publicUrl)),
-    occurrences: row.occurrences.map(toOccurrenceDetailDto),
+    occurrences: row.occurrences,
     openingHours: row.opening_hours,
     creatorFollowerCount: row.follower_count ?? 0,
     isAvailable: row.status === 'published',
-  };
+  });
 }
 
 export function toPlanContent(row: PlanDetailRow): PlanContent {
@@ -115,9 +117,7 @@ export function toPlanContent(row: PlanDetailRow): PlanContent {
     priceMin: row.price_min,
     priceMax: row.price_max,
     photoKeys: row.photos.map((photo) => photo.photoKey),
-    occurrences: row.occurrences
-      .map(toOccurrenceDetailDto)
-      .map(({ id, startsAt, endsAt }) => ({ id, startsAt, endsAt })),
+    occurrences: row.occurrences.map(({ id, startsAt, endsAt }) => ({ id, startsAt, endsAt })),
     openingHours: row.opening_hours,
   };
 }

@@ -34,7 +34,7 @@ export class PlanPublisher {
     await this.livePlansRepository.upsertSearchVector(transaction, publication);
     await this.schedulesRepository.replaceOpeningHours(transaction, planId, content.openingHours);
     await this.schedulesRepository.replaceOccurrences(transaction, planId, content.occurrences);
-    await this.schedulesRepository.updateDerivedEnds(transaction, planId);
+    await this.schedulesRepository.updateDerivedColumns(transaction, planId);
   }
 
   /** Returns false if the plan has no such occurrence. Cancelling twice has no further effect. */
@@ -43,14 +43,14 @@ export class PlanPublisher {
     planId: string,
     occurrenceId: string,
   ): Promise<boolean> {
-    // Without the lock, two cancellations would each derive the ends from the other's old state.
+    // Without the lock, two cancellations would each derive columns that miss the other.
     await this.livePlansRepository.lockPlan(transaction, planId);
     const isFound = await this.schedulesRepository.cancelOccurrence(
       transaction,
       planId,
       occurrenceId,
     );
-    await this.schedulesRepository.updateDerivedEnds(transaction, planId);
+    await this.schedulesRepository.updateDerivedColumns(transaction, planId);
     return isFound;
   }
 

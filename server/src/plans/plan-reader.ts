@@ -6,12 +6,7 @@ import type { OccurrenceDetailDto } from './dto/occurrence.dto';
 import type { PlanDetailDto } from './dto/plan-detail.dto';
 import type { PlanContent } from './plan-content';
 import { PlanDetailsRepository } from './plan-details.repository';
-import {
-  type MappingContext,
-  toOccurrenceDetailDto,
-  toPlanContent,
-  toPlanDetailDto,
-} from './plan-mappers';
+import { type MappingContext, toPlanContent, toPlanDetailDto } from './plan-mappers';
 import { PlanNotFoundError } from './plan-not-found.error';
 
 /** Reads live plans and occurrences by id. */
@@ -39,9 +34,8 @@ export class PlanReader {
   }
 
   /** Includes past and cancelled occurrences. The order is unspecified. */
-  async listOccurrenceDetails(occurrenceIds: string[]): Promise<OccurrenceDetailDto[]> {
-    const rows = await this.planDetailsRepository.listOccurrences(occurrenceIds);
-    return rows.map(toOccurrenceDetailDto);
+  listOccurrenceDetails(occurrenceIds: string[]): Promise<OccurrenceDetailDto[]> {
+    return this.planDetailsRepository.listOccurrences(occurrenceIds);
   }
 
   /** Returns the content of a published or archived plan, without its cancelled occurrences. */

@@ -1,6 +1,7 @@
 import type { AreaId } from '../areas/areas';
 import type { Language, PlanCategory } from '../common/enums';
 import type { Photo } from '../media/photo';
+import type { OccurrenceDetailDto } from './dto/occurrence.dto';
 import type { OpeningHours } from './plan-content';
 
 /** The columns that a list item and a detail share. The statement must join `users`. */
@@ -30,33 +31,11 @@ export interface PlanRow {
   creator_name: string | null;
 }
 
-/** Evaluates to the `OpeningHours[]` of the current row of `plans`. */
-export const OPENING_HOURS_JSON = `(
-  SELECT coalesce(json_agg(hours), '[]')
-  FROM (
-    SELECT weekday, left(opens::text, 5) AS opens, left(closes::text, 5) AS closes
-    FROM opening_hours
-    WHERE plan_id = plans.id
-    ORDER BY weekday, opening_hours.opens, opening_hours.closes
-  ) AS hours
-)`;
-
-export const OCCURRENCE_COLUMNS =
-  'id, starts_at, ends_at, effective_ends_at, first_day, last_day, is_cancelled';
-
-/** A timestamp is a `Date` when read from a column, and a string when read from JSON. */
-export interface OccurrenceTimes {
-  starts_at: Date | string;
-  ends_at: Date | string | null;
-  effective_ends_at: Date | string;
-}
-
-export interface OccurrenceRow extends OccurrenceTimes {
-  id: string;
-  first_day: string;
-  last_day: string;
-  is_cancelled: boolean;
-}
+/** The columns of `occurrences` that make an `OccurrenceDetailDto`. */
+export const OCCURRENCE_DETAIL_COLUMNS = `
+  id, format_instant(starts_at) AS "startsAt", format_instant(ends_at) AS "endsAt",
+  format_instant(effective_ends_at) AS "effectiveEndsAt",
+  first_day AS "firstDay", last_day AS "lastDay", is_cancelled AS "isCancelled"`;
 
 export interface PlanDetailRow extends PlanRow {
   status: 'published' | 'archived';
@@ -66,14 +45,22 @@ export interface PlanDetailRow extends PlanRow {
   website_url: string | null;
   photos: Photo[];
   follower_count: number | null;
-  occurrences: OccurrenceRow[];
+  occurrences: OccurrenceDetailDto[];
   opening_hours: OpeningHours[];
 }
 
-export type FeedRow = PlanRow &
-  (({ occurrence_id: string } & OccurrenceTimes) | { occurrence_id: null }) & {
-    /** Null without a date filter. */
-    opening_hours: OpeningHours[] | null;
-    /** Milliseconds since the epoch, or meters in the `nearby` tier. */
-    sort_value: number;
-  };
+interface OccurrenceColumns {
+  occurrence_id: string;
+  starts_at: string;
+  ends_at: string | null;
+  effective_ends_at: string;
+}
+
+interface FeedColumns extends PlanRow {
+  /** Null without a date filter. */
+  opening_hours: OpeningHours[] | null;
+  /** Milliseconds since the epoch, or meters in the `nearby` tier. */
+  sort_value: number;
+}
+
+export type FeedRow = FeedColumns & (OccurrenceColumns | { occurrence_id: null });

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { FeedRepository } from './feed/feed.repository';
 import { FeedService } from './feed/feed.service';
+import { PlanFilterResolver } from './filter/plan-filter-resolver';
 import { PlanDetailsRepository } from './plan-details.repository';
 import { PlanPublisher } from './plan-publisher';
 import { PlanReader } from './plan-reader';
@@ -17,12 +18,13 @@ import { SchedulesRepository } from './publisher/schedules.repository';
     FeedService,
     LivePlansRepository,
     PlanDetailsRepository,
+    PlanFilterResolver,
     PlanPublisher,
     PlanReader,
     PlansRepository,
     PlansService,
     SchedulesRepository,
   ],
-  exports: [PlanPublisher, PlanReader],
+  exports: [PlanFilterResolver, PlanPublisher, PlanReader],
 })
 export class PlansModule {}

@@ -9,13 +9,22 @@ import { PlanFilterSql } from './filter/plan-filter-sql';
 export class PlansRepository {
   constructor(private readonly database: Database) {}
 
+  /** Returns null if `searchText` has no word. */
+  async buildTsQuery(searchText: string): Promise<string | null> {
+    const { rows } = await this.database.query<{ ts_query: string | null }>(
+      'SELECT build_plan_search_query($1) AS ts_query',
+      [searchText],
+    );
+    return rows[0].ts_query;
+  }
+
   async countPlans(filter: PlanFilter): Promise<number> {
     const sql = new PlanFilterSql(filter);
     const { rows } = await this.database.query<{ plan_count: number }>(
       `SELECT count(*) AS plan_count FROM plans WHERE ${sql.matchPlan()}`,
       sql.values,
     );
-    return rows[0]?.plan_count ?? 0;
+    return rows[0].plan_count;
   }
 
   /** The order is fixed, so that unchanged pins keep their ETag. */
@@ -25,7 +34,7 @@ export class PlansRepository {
       `SELECT id, lat, lon, category, price_min AS "priceMin", price_max AS "priceMax"
        FROM plans
        WHERE ${sql.matchPlan()}
-       ORDER BY id`,
+       ORDER BY lat, id`,
       sql.values,
     );
     return rows;

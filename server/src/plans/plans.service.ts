@@ -1,26 +1,25 @@
 import { Injectable } from '@nestjs/common';
-import { Clock } from '../common/clock';
 import type { PlanCalendarDto } from './dto/plan-calendar.dto';
 import type { PlanFilterQueryDto } from './dto/plan-filter-query.dto';
 import type { PlanPinListDto } from './dto/plan-pin.dto';
 import type { PlanCountDto } from './dto/plan-summary.dto';
-import { parsePlanFilter } from './filter/plan-filter';
+import { PlanFilterResolver } from './filter/plan-filter-resolver';
 import { PlansRepository } from './plans.repository';
 
 @Injectable()
 export class PlansService {
   constructor(
     private readonly plansRepository: PlansRepository,
-    private readonly clock: Clock,
+    private readonly planFilterResolver: PlanFilterResolver,
   ) {}
 
   async countPlans(query: PlanFilterQueryDto): Promise<PlanCountDto> {
-    const filter = parsePlanFilter(query, this.clock.getCurrentTime());
+    const filter = await this.planFilterResolver.resolveFilter(query);
     return { planCount: await this.plansRepository.countPlans(filter) };
   }
 
   async listPins(query: PlanFilterQueryDto): Promise<PlanPinListDto> {
-    const filter = parsePlanFilter(query, this.clock.getCurrentTime());
+    const filter = await this.planFilterResolver.resolveFilter(query);
     return { items: await this.plansRepository.listPins(filter) };
   }
 

@@ -3,7 +3,7 @@ import type { INestApplicationContext } from '@nestjs/common';
 import { Clock } from '../../src/common/clock';
 import { Database } from '../../src/database/database';
 import type { PlanDetailDto } from '../../src/plans/dto/plan-detail.dto';
-import type { PlanContent } from '../../src/plans/plan-content';
+import type { PlanContent, PlanPublication } from '../../src/plans/plan-content';
 import { PlanPublisher } from '../../src/plans/plan-publisher';
 import { PlanReader } from '../../src/plans/plan-reader';
 import { createUser } from './user';

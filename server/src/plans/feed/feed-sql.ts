@@ -1,14 +1,15 @@
 import type { Position } from '../filter/plan-filter';
-import type { PlanFilterSql } from '../filter/plan-filter-sql';
-import { OPENING_HOURS_JSON, PLAN_COLUMNS } from '../plan-rows';
+import { NEARBY_RADIUS_METERS, type PlanFilterSql } from '../filter/plan-filter-sql';
+import { PLAN_COLUMNS } from '../plan-rows';
 import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY } from '../schedule/wall-clock';
 import type { FeedKey } from './feed-cursor';
 import type { FeedTier } from './feed-tiers';
 
 const LONG_RUNNING_THRESHOLD_MS = MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
 
-const FEED_OCCURRENCE_COLUMNS = `occurrences.id AS occurrence_id, occurrences.starts_at,
-  occurrences.ends_at, occurrences.effective_ends_at`;
+const FEED_OCCURRENCE_COLUMNS = `occurrences.id AS occurrence_id,
+  format_instant(starts_at) AS starts_at, format_instant(ends_at) AS ends_at,
+  format_instant(effective_ends_at) AS effective_ends_at`;
 
 export interface TierSlice {
   /** A validated integer. It is written into the statement, since the query plan depends on it. */
@@ -17,11 +18,11 @@ export interface TierSlice {
 }
 
 function selectOpeningHours(sql: PlanFilterSql): string {
-  return `${sql.filter.dateWindow ? OPENING_HOURS_JSON : 'NULL'} AS opening_hours`;
+  return `${sql.filter.dateWindow ? 'plans.opening_hours_json' : 'NULL'} AS opening_hours`;
 }
 
 function bindTimestampKey(sql: PlanFilterSql, { sortValue, planId }: FeedKey): string {
-  return `(${sql.bindValue(new Date(sortValue))}, ${sql.bindValue(planId)})`;
+  return `(${sql.bindInstant(new Date(sortValue))}, ${sql.bindValue(planId, 'uuid')})`;
 }
 
 function selectDatedPlans(
@@ -62,10 +63,12 @@ function selectNearbyPlans(
   origin: Position,
   { rowLimit, afterKey }: TierSlice,
 ): string {
-  const distance = `plans.projected_position <-> ${sql.projectPosition(origin)}`;
+  const distance = `plans.projected_position <-> ${sql.bindPosition(origin)}`;
   const lastKey =
-    afterKey && `(${sql.bindValue(afterKey.sortValue)}, ${sql.bindValue(afterKey.planId)})`;
-  // The GiST index orders by distance alone, so the outer query breaks the ties.
+    afterKey &&
+    `(${sql.bindValue(afterKey.sortValue, 'float8')}, ${sql.bindValue(afterKey.planId, 'uuid')})`;
+  // The GiST index orders by distance alone, so the outer query breaks the ties. It also applies
+  // the radius: inside, the planner would underestimate the circle and sort all of it.
   return `
     SELECT * FROM (
       SELECT ${PLAN_COLUMNS}, ${FEED_OCCURRENCE_COLUMNS}, ${selectOpeningHours(sql)},
@@ -78,18 +81,20 @@ function selectNearbyPlans(
           AND (${sql.matchNextOccurrence()} OR ${sql.matchLastEndedOccurrence()})
         LIMIT 1
       ) AS occurrences ON true
-      WHERE ${sql.matchAttributes()} AND (occurrences.id IS NOT NULL OR ${sql.matchVenue()})
+      WHERE ${sql.matchAttributes()} AND ${sql.matchUnexpired()}
+        AND (occurrences.id IS NOT NULL OR ${sql.matchVenue()})
         ${lastKey ? `AND (${distance}, plans.id) > ${lastKey}` : ''}
       ORDER BY sort_value
       FETCH FIRST ${rowLimit} ROWS WITH TIES
     ) AS nearest_plans
+    WHERE sort_value <= ${NEARBY_RADIUS_METERS}
     ORDER BY sort_value, id
     LIMIT ${rowLimit}`;
 }
 
 function matchRecentStart(sql: PlanFilterSql): string {
   const threshold = new Date(sql.filter.now.getTime() - LONG_RUNNING_THRESHOLD_MS);
-  return `occurrences.starts_at >= ${sql.bindValue(threshold)}`;
+  return `occurrences.starts_at >= ${sql.bindInstant(threshold)}`;
 }
 
 /** Returns the statement that selects the next `FeedRow`s of a tier. */

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { PageQueryDto } from '../../common/pagination/page-query.dto';
+import { DEFAULT_PAGE_SIZE } from '../../common/pagination/page-query.dto';
 import { Database } from '../../database/database';
 import { prepareStatement } from '../../database/queryable';
 import type { PlanFilter } from '../filter/plan-filter';
@@ -8,16 +8,16 @@ import type { FeedRow } from '../plan-rows';
 import { buildTierStatement, type TierSlice } from './feed-sql';
 import type { FeedTier } from './feed-tiers';
 
-const DEFAULT_PAGE_SIZE = new PageQueryDto().limit;
-
 /**
  * Planning a page costs more than running it, so the frequent statements are prepared. The others
  * are not: the best plan for a selective filter depends on its value, and each prepared variant
  * holds memory in every connection.
  */
 function isFrequentStatement(filter: PlanFilter, { rowLimit }: TierSlice): boolean {
-  const { area, bounds, searchQuery, creatorId, planIds } = filter;
-  const hasSelectiveFilter = [area, bounds, searchQuery, creatorId, planIds].some(Boolean);
+  const { area, bounds, tsQuery, creatorId, planIds } = filter;
+  const hasSelectiveFilter = [area, bounds, tsQuery, creatorId, planIds].some(
+    (value) => value !== undefined,
+  );
   return !hasSelectiveFilter && rowLimit === DEFAULT_PAGE_SIZE + 1;
 }
 
@@ -26,9 +26,10 @@ export class FeedRepository {
   constructor(private readonly database: Database) {}
 
   async listTierRows(filter: PlanFilter, tier: FeedTier, slice: TierSlice): Promise<FeedRow[]> {
-    const sql = new PlanFilterSql(filter);
+    const isPrepared = isFrequentStatement(filter, slice);
+    const sql = new PlanFilterSql(filter, { useGenericPlan: isPrepared });
     const text = buildTierStatement(sql, tier, slice);
-    const statement = isFrequentStatement(filter, slice) ? prepareStatement(text) : text;
+    const statement = isPrepared ? prepareStatement(text) : text;
     const { rows } = await this.database.query<FeedRow>(statement, sql.values);
     return rows;
   }

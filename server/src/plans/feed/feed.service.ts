@@ -3,7 +3,8 @@ import { Clock } from '../../common/clock';
 import { Environment } from '../../config/environment';
 import type { PlanListQueryDto } from '../dto/plan-filter-query.dto';
 import type { PlanPageDto } from '../dto/plan-summary.dto';
-import { parsePlanFilter, type PlanFilter } from '../filter/plan-filter';
+import type { PlanFilter } from '../filter/plan-filter';
+import { PlanFilterResolver } from '../filter/plan-filter-resolver';
 import { toFeedItem } from '../plan-mappers';
 import type { FeedRow } from '../plan-rows';
 import { decodeFeedCursor, encodeFeedCursor, type FeedCursor } from './feed-cursor';
@@ -19,6 +20,7 @@ interface FeedEntry {
 export class FeedService {
   constructor(
     private readonly feedRepository: FeedRepository,
+    private readonly planFilterResolver: PlanFilterResolver,
     private readonly clock: Clock,
     private readonly environment: Environment,
   ) {}
@@ -26,7 +28,10 @@ export class FeedService {
   async listPlans(query: PlanListQueryDto): Promise<PlanPageDto> {
     const context = { now: this.clock.getCurrentTime(), publicUrl: this.environment.PUBLIC_URL };
     const cursor = query.cursor === undefined ? undefined : decodeFeedCursor(query.cursor);
-    const filter = parsePlanFilter(query, cursor?.listedAt ?? context.now);
+    const filter = await this.planFilterResolver.resolveFilter(
+      query,
+      cursor?.listedAt ?? context.now,
+    );
 
     const entries = await this.collectEntries(query, filter, cursor);
     const pageEntries = entries.slice(0, query.limit);

@@ -1,7 +1,21 @@
+import { formatMultirange } from '../schedule/open-minutes';
 import { getMinuteOfWeek } from '../schedule/wall-clock';
 import type { PlanFilter, Position } from './plan-filter';
 
-const NEARBY_RADIUS_METERS = 2000;
+export const NEARBY_RADIUS_METERS = 2000;
+
+interface PlanFilterSqlOptions {
+  /**
+   * PostgreSQL replans a prepared statement on every call for as long as the parameter values
+   * give a lower cost estimate. This wraps each parameter in a subquery, which hides its value
+   * from the planner, so the first query plan is reused.
+   */
+  useGenericPlan?: boolean;
+}
+
+function joinConditions(conditions: (string | false | undefined)[]): string {
+  return conditions.filter(Boolean).join(' AND ');
+}
 
 /**
  * The SQL conditions of a filter, shared by the list, the count, the pins and the areas. They
@@ -11,46 +25,66 @@ const NEARBY_RADIUS_METERS = 2000;
 export class PlanFilterSql {
   readonly values: unknown[] = [];
 
-  constructor(readonly filter: PlanFilter) {}
+  constructor(
+    readonly filter: PlanFilter,
+    private readonly options: PlanFilterSqlOptions = {},
+  ) {}
 
-  /** Adds a parameter and returns its placeholder. */
-  bindValue(value: unknown): string {
-    return `$${this.values.push(value)}`;
+  /** Adds a parameter and returns the expression that reads it. */
+  bindValue(value: unknown, sqlType: string): string {
+    const placeholder = `$${this.values.push(value)}::${sqlType}`;
+    return this.options.useGenericPlan ? `(SELECT ${placeholder})::${sqlType}` : placeholder;
+  }
+
+  bindInstant(instant: Date): string {
+    return this.bindValue(instant.toISOString(), 'timestamptz');
+  }
+
+  /** Returns a `point` expression that is comparable with `plans.projected_position`. */
+  bindPosition({ lat, lon }: Position): string {
+    return `(SELECT project_position($${this.values.push(lat)}, $${this.values.push(lon)}))`;
   }
 
   /** The whole filter, as a condition on `plans` alone. */
   matchPlan(): string {
-    if (!this.filter.dateWindow) {
-      return this.matchAttributes();
-    }
-    return `${this.matchAttributes()} AND (
-      ${this.matchVenue()}
-      OR plans.id IN (SELECT plan_id FROM occurrences WHERE ${this.matchOccurrence('occurrences')})
-    )`;
+    const { dateWindow, origin } = this.filter;
+    return joinConditions([
+      this.matchAttributes(),
+      this.matchUnexpired(),
+      origin &&
+        `plans.projected_position <@ circle(${this.bindPosition(origin)}, ${NEARBY_RADIUS_METERS})`,
+      dateWindow &&
+        `(${this.matchVenue()} OR plans.id IN (
+          SELECT plan_id FROM occurrences WHERE ${this.matchOccurrence('occurrences')}
+        ))`,
+    ]);
   }
 
-  /** Every condition except the overlap with the date window. */
+  /** Every condition except those on dates and on the distance from the origin. */
   matchAttributes(): string {
-    const { now, dateWindow, categories, maxPrice, openNow, area } = this.filter;
-    const { origin, bounds, searchQuery, creatorId, planIds } = this.filter;
-    const conditions = [
+    const { categories, maxPrice, openNow, area, bounds, tsQuery, creatorId, planIds } =
+      this.filter;
+    return joinConditions([
       `plans.status = 'published'`,
-      `plans.last_ends_at > ${this.bindValue(dateWindow?.startsAt ?? now)}`,
-      categories && `plans.category = ANY(${this.bindValue(categories)})`,
-      maxPrice !== undefined && `plans.price_min <= ${this.bindValue(maxPrice)}`,
+      categories && `plans.category = ANY(${this.bindValue(categories, 'text[]')})`,
+      maxPrice !== undefined && `plans.price_min <= ${this.bindValue(maxPrice, 'numeric')}`,
       openNow && this.matchOpenVenue(),
-      area && `plans.area = ${this.bindValue(area)}`,
-      origin &&
-        `plans.projected_position <@ circle(${this.projectPosition(origin)}, ${NEARBY_RADIUS_METERS})`,
-      bounds &&
-        `plans.lon BETWEEN ${this.bindValue(bounds.west)} AND ${this.bindValue(bounds.east)}`,
-      bounds &&
-        `plans.lat BETWEEN ${this.bindValue(bounds.south)} AND ${this.bindValue(bounds.north)}`,
-      searchQuery && this.matchSearchQuery(searchQuery),
-      creatorId && `plans.creator_id = ${this.bindValue(creatorId)}`,
-      planIds && `plans.id = ANY(${this.bindValue(planIds)})`,
-    ];
-    return conditions.filter(Boolean).join(' AND ');
+      area && `plans.area = ${this.bindValue(area, 'text')}`,
+      bounds && this.matchRange('plans.lon', bounds.west, bounds.east),
+      bounds && this.matchRange('plans.lat', bounds.south, bounds.north),
+      creatorId && `plans.creator_id = ${this.bindValue(creatorId, 'uuid')}`,
+      planIds && `plans.id = ANY(${this.bindValue(planIds, 'uuid[]')})`,
+      tsQuery !== undefined &&
+        `plans.id IN (
+          SELECT plan_id FROM plan_search_vectors
+          WHERE search_vector @@ ${this.bindValue(tsQuery, 'tsquery')}
+        )`,
+    ]);
+  }
+
+  /** The plan is a venue, or its last occurrence ends after the date window starts. */
+  matchUnexpired(): string {
+    return `plans.last_ends_at > ${this.bindWindowStart()}`;
   }
 
   /** The plan is a venue, and opens in the date window if there is one. */
@@ -59,27 +93,26 @@ export class PlanFilterSql {
     if (!dateWindow) {
       return 'plans.open_minutes IS NOT NULL';
     }
-    const [startMinute, endMinute] = dateWindow.venueMinutes;
-    return `plans.open_minutes IS NOT NULL AND (
-      plans.open_weekdays && ${this.bindValue(dateWindow.venueWeekdays)}
-      OR plans.open_minutes && int4range(${this.bindValue(startMinute)}, ${this.bindValue(endMinute)})
-    )`;
+    const weekdays = this.bindValue(dateWindow.venueWeekdays, 'smallint[]');
+    const minutes = this.bindValue(formatMultirange(dateWindow.venueMinutes), 'int4multirange');
+    return `plans.open_minutes IS NOT NULL
+      AND (plans.open_weekdays && ${weekdays} OR plans.open_minutes && ${minutes})`;
   }
 
   matchOpenVenue(): string {
     const minuteOfWeek = getMinuteOfWeek(this.filter.now.getTime());
-    return `plans.open_minutes @> ${this.bindValue(minuteOfWeek)}::integer`;
+    return `plans.open_minutes @> ${this.bindValue(minuteOfWeek, 'integer')}`;
   }
 
   /** The row is its plan's first occurrence that overlaps the date window and has not ended. */
   matchNextOccurrence(): string {
     const { now, dateWindow } = this.filter;
-    const from = this.bindValue(
+    const from = this.bindInstant(
       dateWindow && dateWindow.startsAt > now ? dateWindow.startsAt : now,
     );
     return `NOT occurrences.is_cancelled
       AND occurrences.previous_ends_at <= ${from} AND occurrences.effective_ends_at > ${from}
-      AND occurrences.starts_at < ${this.bindWindowEnd()}`;
+      AND ${this.matchStartBeforeWindowEnd('occurrences')}`;
   }
 
   /** The row is its plan's last occurrence in the date window, and all of those have ended. */
@@ -88,7 +121,7 @@ export class PlanFilterSql {
     if (!dateWindow || dateWindow.startsAt >= now) {
       return 'false';
     }
-    const nowParameter = this.bindValue(now);
+    const nowParameter = this.bindInstant(now);
     return `${this.matchOccurrence('occurrences')}
       AND occurrences.effective_ends_at <= ${nowParameter}
       AND NOT EXISTS (
@@ -102,27 +135,23 @@ export class PlanFilterSql {
       )`;
   }
 
-  /** Returns a `point` expression that is comparable with `plans.projected_position`. */
-  projectPosition({ lat, lon }: Position): string {
-    return `project_position(${this.bindValue(lat)}, ${this.bindValue(lon)})`;
+  private matchRange(column: string, min: number, max: number): string {
+    return `${column} BETWEEN ${this.bindValue(min, 'float8')} AND ${this.bindValue(max, 'float8')}`;
   }
 
   private matchOccurrence(alias: string): string {
-    const { now, dateWindow } = this.filter;
     return `NOT ${alias}.is_cancelled
-      AND ${alias}.effective_ends_at > ${this.bindValue(dateWindow?.startsAt ?? now)}
-      AND ${alias}.starts_at < ${this.bindWindowEnd()}`;
+      AND ${alias}.effective_ends_at > ${this.bindWindowStart()}
+      AND ${this.matchStartBeforeWindowEnd(alias)}`;
   }
 
-  private matchSearchQuery(searchQuery: string): string {
-    // The inner SELECT makes PostgreSQL build the query once, not once per row.
-    return `plans.id IN (
-      SELECT plan_id FROM plan_search_vectors
-      WHERE search_vector @@ (SELECT build_plan_search_query(${this.bindValue(searchQuery)}))
-    )`;
+  private matchStartBeforeWindowEnd(alias: string): string {
+    const endsAt = this.filter.dateWindow?.endsAt;
+    return endsAt ? `${alias}.starts_at < ${this.bindInstant(endsAt)}` : 'true';
   }
 
-  private bindWindowEnd(): string {
-    return this.bindValue(this.filter.dateWindow?.endsAt ?? 'infinity');
+  /** Without a date filter, the window starts now and has no end. */
+  private bindWindowStart(): string {
+    return this.bindInstant(this.filter.dateWindow?.startsAt ?? this.filter.now);
   }
 }

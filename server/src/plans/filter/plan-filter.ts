@@ -34,7 +34,8 @@ export interface PlanFilter {
   area?: AreaId;
   origin?: Position;
   bounds?: BoundingBoxDto;
-  searchQuery?: string;
+  /** A PostgreSQL `tsquery`. Null matches nothing. */
+  tsQuery?: string | null;
   creatorId?: string;
   planIds?: string[];
 }
@@ -112,7 +113,7 @@ function parseBounds(bbox: string): BoundingBoxDto {
 }
 
 /** Applies the rules that the DTO's decorators cannot express, and throws a 400 if one fails. */
-export function parsePlanFilter(query: PlanFilterQueryDto, now: Date): PlanFilter {
+export function parsePlanFilter(query: PlanFilterQueryDto, now: Date): Omit<PlanFilter, 'tsQuery'> {
   return {
     now,
     dateWindow: parseDateWindow(query, now),
@@ -122,7 +123,6 @@ export function parsePlanFilter(query: PlanFilterQueryDto, now: Date): PlanFilte
     area: query.area,
     origin: query.origin === undefined ? undefined : parseOrigin(query.origin),
     bounds: query.bbox === undefined ? undefined : parseBounds(query.bbox),
-    searchQuery: query.searchQuery,
     creatorId: query.creatorId,
     planIds: query.planId,
   };

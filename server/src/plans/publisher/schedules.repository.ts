@@ -2,7 +2,39 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/queryable';
 import type { OccurrenceContent, OpeningHours } from '../plan-content';
+import { OCCURRENCE_DETAIL_COLUMNS } from '../plan-rows';
 import { getOccurrenceSpan } from '../schedule/occurrence-span';
+
+const UPDATE_DERIVED_OCCURRENCE_COLUMNS = `
+  UPDATE occurrences SET previous_ends_at = coalesce(derived.previous_ends_at, '-infinity')
+  FROM (
+    SELECT id, max(effective_ends_at) OVER (
+      ORDER BY starts_at, id ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
+    ) AS previous_ends_at
+    FROM occurrences
+    WHERE plan_id = $1 AND NOT is_cancelled
+  ) AS derived
+  WHERE occurrences.plan_id = $1 AND occurrences.id = derived.id`;
+
+const UPDATE_DERIVED_PLAN_COLUMNS = `
+  WITH uncancelled AS (
+    SELECT * FROM occurrences WHERE plan_id = $1 AND NOT is_cancelled
+  ), occurrence_details AS (
+    SELECT ${OCCURRENCE_DETAIL_COLUMNS} FROM uncancelled ORDER BY starts_at, id
+  ), hours AS (
+    SELECT weekday, left(opens::text, 5) AS opens, left(closes::text, 5) AS closes
+    FROM opening_hours
+    WHERE plan_id = $1
+    ORDER BY weekday, opening_hours.opens, opening_hours.closes
+  )
+  UPDATE plans SET
+    occurrences_json = to_json(ARRAY(SELECT occurrence_details FROM occurrence_details)),
+    opening_hours_json = to_json(ARRAY(SELECT hours FROM hours)),
+    last_ends_at = CASE
+      WHEN open_minutes IS NOT NULL THEN 'infinity'
+      ELSE (SELECT coalesce(max(effective_ends_at), '-infinity') FROM uncancelled)
+    END
+  WHERE id = $1`;
 
 /** Writes a plan's occurrences and opening hours. The caller holds the lock on the plan's row. */
 @Injectable()
@@ -66,31 +98,9 @@ export class SchedulesRepository {
     return rowCount === 1;
   }
 
-  /** Recomputes `occurrences.previous_ends_at` and `plans.last_ends_at`. */
-  async updateDerivedEnds(transaction: Queryable, planId: string): Promise<void> {
-    await transaction.query(
-      `UPDATE occurrences SET previous_ends_at = coalesce(derived.previous_ends_at, '-infinity')
-       FROM (
-         SELECT id, max(effective_ends_at) OVER (
-           ORDER BY starts_at, id ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
-         ) AS previous_ends_at
-         FROM occurrences
-         WHERE plan_id = $1 AND NOT is_cancelled
-       ) AS derived
-       WHERE occurrences.plan_id = $1 AND occurrences.id = derived.id`,
-      [planId],
-    );
-    await transaction.query(
-      `UPDATE plans SET last_ends_at = CASE
-         WHEN open_minutes IS NOT NULL THEN 'infinity'
-         ELSE (
-           SELECT coalesce(max(effective_ends_at), '-infinity')
-           FROM occurrences
-           WHERE plan_id = $1 AND NOT is_cancelled
-         )
-       END
-       WHERE id = $1`,
-      [planId],
-    );
+  /** Recomputes the columns that derive from the stored occurrences and opening hours. */
+  async updateDerivedColumns(transaction: Queryable, planId: string): Promise<void> {
+    await transaction.query(UPDATE_DERIVED_OCCURRENCE_COLUMNS, [planId]);
+    await transaction.query(UPDATE_DERIVED_PLAN_COLUMNS, [planId]);
   }
 }

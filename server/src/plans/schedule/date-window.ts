@@ -4,7 +4,6 @@ import { DAYS_PER_WEEK, getMinuteOfWeek, MINUTES_PER_WEEK, toDaysSinceMonday } f
 
 const DAYS_FROM_MONDAY_TO_FRIDAY = 4;
 const WEEKEND_START_TIME = '18:00';
-const EMPTY_MINUTE_RANGE: MinuteRange = [0, 0];
 
 /** The period that a date filter selects. */
 export interface DateWindow {
@@ -15,7 +14,7 @@ export interface DateWindow {
   days: string[];
   /** A venue matches if a row starts on one of these weekdays or overlaps `venueMinutes`. */
   venueWeekdays: number[];
-  venueMinutes: MinuteRange;
+  venueMinutes: MinuteRange[];
 }
 
 /** Both days are included. */
@@ -29,7 +28,7 @@ export function getDayRangeWindow(firstDay: string, lastDay: string | undefined)
     endsAt: lastDay === undefined ? null : getMadridInstant(addDays(lastDay, 1)),
     days,
     venueWeekdays: days.map(getWeekday),
-    venueMinutes: EMPTY_MINUTE_RANGE,
+    venueMinutes: [],
   };
 }
 
@@ -37,7 +36,7 @@ export function getDayRangeWindow(firstDay: string, lastDay: string | undefined)
 export function getTodayWindow(now: Date): DateWindow {
   const today = getMadridDay(now);
   const minuteOfWeek = getMinuteOfWeek(now.getTime());
-  return { ...getDayRangeWindow(today, today), venueMinutes: [minuteOfWeek, minuteOfWeek + 1] };
+  return { ...getDayRangeWindow(today, today), venueMinutes: [[minuteOfWeek, minuteOfWeek + 1]] };
 }
 
 /** Returns what is left of this week's period from Friday 18:00 to the end of Sunday. */
@@ -51,6 +50,6 @@ export function getWeekendWindow(now: Date): DateWindow {
     ...getDayRangeWindow(hasStarted ? today : friday, addDays(friday, 2)),
     startsAt,
     venueWeekdays: [],
-    venueMinutes: [getMinuteOfWeek(startsAt.getTime()), MINUTES_PER_WEEK],
+    venueMinutes: [[getMinuteOfWeek(startsAt.getTime()), MINUTES_PER_WEEK]],
   };
 }

@@ -43,8 +43,5 @@ export function formatMultirange(ranges: MinuteRange[]): string {
 }
 
 export function parseMultirange(literal: string): MinuteRange[] {
-  return Array.from(literal.matchAll(/(\d+),(\d+)/g), (match) => [
-    Number(match[1]),
-    Number(match[2]),
-  ]);
+  return JSON.parse(`[${literal.slice(1, -1).replaceAll(')', ']')}]`) as MinuteRange[];
 }

@@ -11,11 +11,25 @@ function containsMinute(openMinutes: MinuteRange[], minuteOfWeek: number): boole
   return openMinutes.some(([start, end]) => start <= minuteOfWeek && minuteOfWeek < end);
 }
 
-/** Returns the sorted minutes at which the venue opens or closes; none if it never closes. */
-function getChangeMinutes(openMinutes: MinuteRange[]): number[] {
-  const bounds = openMinutes.flat();
-  const isOpenAcrossWeeks = bounds[0] === 0 && bounds.at(-1) === MINUTES_PER_WEEK;
-  return isOpenAcrossWeeks ? bounds.slice(1, -1) : bounds;
+/**
+ * Returns the first minute after `minuteOfWeek` at which the venue opens or closes, counting on
+ * into the next week. Returns undefined if the venue never closes.
+ */
+function findChangeMinute(openMinutes: MinuteRange[], minuteOfWeek: number): number | undefined {
+  const [firstStart, firstEnd] = openMinutes[0];
+  const currentOrNextRange = openMinutes.find(([, end]) => end > minuteOfWeek);
+  if (!currentOrNextRange) {
+    return firstStart + MINUTES_PER_WEEK;
+  }
+  const [start, end] = currentOrNextRange;
+  if (minuteOfWeek < start) {
+    return start;
+  }
+  if (end - start === MINUTES_PER_WEEK) {
+    return undefined;
+  }
+  const continuesNextWeek = end === MINUTES_PER_WEEK && firstStart === 0;
+  return continuesNextWeek ? firstEnd + MINUTES_PER_WEEK : end;
 }
 
 function findNextChange(openMinutes: MinuteRange[], isOpen: boolean, from: number): Date | null {
@@ -24,12 +38,10 @@ function findNextChange(openMinutes: MinuteRange[], isOpen: boolean, from: numbe
     return new Date(from);
   }
 
-  const changeMinutes = getChangeMinutes(openMinutes);
-  if (changeMinutes[0] === undefined) {
+  const changeMinute = findChangeMinute(openMinutes, minuteOfWeek);
+  if (changeMinute === undefined) {
     return null;
   }
-  const changeMinute =
-    changeMinutes.find((minute) => minute > minuteOfWeek) ?? changeMinutes[0] + MINUTES_PER_WEEK;
   const changesAt = from + (changeMinute - minuteOfWeek) * MILLISECONDS_PER_MINUTE;
 
   // A daylight saving transition moves the wall clock, so the search restarts from there.
@@ -39,6 +51,7 @@ function findNextChange(openMinutes: MinuteRange[], isOpen: boolean, from: numbe
     : findNextChange(openMinutes, isOpen, clockChangesAt);
 }
 
+/** `openMinutes` has at least one range. */
 export function getOpenStatus(openMinutes: MinuteRange[], now: Date): OpenStatusDto {
   const minuteStart = now.getTime() - (now.getTime() % MILLISECONDS_PER_MINUTE);
   const isOpen = containsMinute(openMinutes, getMinuteOfWeek(minuteStart));
