@@ -19,6 +19,14 @@ async function writeStreetIndex(): Promise<void> {
   await writeFile(`${outputFile}.tmp`, JSON.stringify(index));
   await rename(`${outputFile}.tmp`, outputFile);
 
+  const streetCodes = new Set(openData.streets.map((street) => street.streetCode));
+  const skippedEntrances = openData.entrances.filter(
+    ({ streetCode }) => !streetCodes.has(streetCode),
+  );
+  console.log(
+    `Entrances skipped because their street is retired or missing: ${skippedEntrances.length}`,
+  );
+
   const houseNumberCount = index.streets.flatMap((street) => street.houseNumbers ?? []).length;
   console.log(
     `Wrote ${index.streets.length} streets, ${houseNumberCount} house numbers and ${index.places.length} places to ${outputFile}`,

@@ -13,9 +13,9 @@ const SPACING_VARIANT_COST = 0.4;
 /** An inexact name with a distant house number, both at this cost or more, is another street. */
 const DOUBTFUL_COST = 0.8;
 
-// These two bound the work that one request causes. Real addresses stay well below them.
-const MAX_READING_COUNT = 6;
-const MAX_NAME_WORD_COUNT = 8;
+// These two bound the work that one request causes.
+const MAX_READING_COUNT = 5;
+const MAX_NAME_WORD_COUNT = 7;
 
 /** Searches a street index in memory. */
 export class Geocoder {
@@ -30,25 +30,25 @@ export class Geocoder {
 
   /** Returns the matches of a free-form address, best first. */
   geocodeAddress(text: string): GeocodeResultDto[] {
-    const results = selectBestResults(this.rankReadings(text));
+    const rankedResults = this.rankReadings(text);
     // A hyphen that is not part of a name (Malva-rosa) joins the two streets of a corner.
-    return results.length > 0
-      ? results
-      : selectBestResults(this.rankReadings(text.replace('-', ',')));
+    const mayBeCorner = rankedResults.length === 0 && text.includes('-');
+    return selectBestResults(
+      mayBeCorner ? this.rankReadings(text.replace('-', ',')) : rankedResults,
+    );
   }
 
   private rankReadings(text: string): RankedResult[] {
-    return parseAddress(text)
-      .filter((query) => query.words.length <= MAX_NAME_WORD_COUNT)
+    const queries = parseAddress(text).filter(({ words }) => words.length <= MAX_NAME_WORD_COUNT);
+    const spacingVariants = queries.flatMap((query) =>
+      this.vocabulary
+        .listSpacingVariants(query.words)
+        .map((words) => ({ ...query, words, allowsPrefix: false })),
+    );
+    return [...queries, ...spacingVariants]
       .slice(0, MAX_READING_COUNT)
-      .flatMap((query) => [...this.rankEntries(query, 0), ...this.rankSpacingVariants(query)]);
-  }
-
-  private rankSpacingVariants(query: AddressQuery): RankedResult[] {
-    return this.vocabulary
-      .listSpacingVariants(query.words)
-      .flatMap((words) =>
-        this.rankEntries({ ...query, words, allowsPrefix: false }, SPACING_VARIANT_COST),
+      .flatMap((query) =>
+        this.rankEntries(query, queries.includes(query) ? 0 : SPACING_VARIANT_COST),
       );
   }
 
@@ -56,7 +56,10 @@ export class Geocoder {
     const wordMatches = query.words.map((word, index) =>
       this.vocabulary.findMatches(word, query.allowsPrefix && index === query.words.length - 1),
     );
-    const matchedWords = wordMatches.flatMap((matches) => [...matches.keys()]);
+    // An initial matches hundreds of words, so only longer words select candidates.
+    const matchedWords = wordMatches.flatMap((matches, index) =>
+      query.words[index].length > 1 ? [...matches.keys()] : [],
+    );
     const candidates = new Set(matchedWords.flatMap((word) => this.vocabulary.listEntries(word)));
 
     return [...candidates].flatMap((candidate) => {

@@ -8,6 +8,7 @@ export type WordMatchKind = 'exact' | 'spellingVariant' | 'translation' | 'prefi
 export type WordMatches = Map<string, WordMatchKind>;
 
 interface Term {
+  word: string;
   foldedWord: string;
   entries: IndexedEntry[];
   translations: Set<string>;
@@ -20,6 +21,7 @@ const MAX_SPLIT_LENGTH = 24;
 /** An inverted index from the words of the names to their entries. */
 export class Vocabulary {
   private readonly terms = new Map<string, Term>();
+  private readonly termsByAffix = new Map<string, Term[]>();
   private readonly foldedWords = new Set<string>();
 
   constructor(entries: IndexedEntry[]) {
@@ -43,13 +45,19 @@ export class Vocabulary {
       (foldedWord.length >= MIN_FOLDED_TYPO_LENGTH && isWithinOneEdit(foldedQueryWord, foldedWord));
 
     const matches: WordMatches = new Map();
-    this.terms.forEach(({ foldedWord }, word) => {
+    translations?.forEach((word) => matches.set(word, 'translation'));
+    const similarTerms = listAffixes(queryWord).flatMap(
+      (affix) => this.termsByAffix.get(affix) ?? [],
+    );
+    for (const { word, foldedWord } of queryWord.length === 1
+      ? this.terms.values()
+      : similarTerms) {
       if (word === queryWord) matches.set(word, 'exact');
       else if (foldedWord === foldedQueryWord) matches.set(word, 'spellingVariant');
-      else if (translations?.has(word)) matches.set(word, 'translation');
+      else if (matches.has(word)) continue;
       else if (isAbbreviated && word.startsWith(queryWord)) matches.set(word, 'prefix');
       else if (isAlphabetic && isTypo(word, foldedWord)) matches.set(word, 'typo');
-    });
+    }
     return matches;
   }
 
@@ -81,15 +89,25 @@ export class Vocabulary {
 
   private addWords(entry: IndexedEntry): void {
     for (const word of entry.words) {
-      const term: Term = this.terms.get(word) ?? {
-        foldedWord: foldSpelling(word),
-        entries: [],
-        translations: new Set(),
-      };
-      term.entries.push(entry);
-      this.terms.set(word, term);
-      this.foldedWords.add(term.foldedWord);
+      (this.terms.get(word) ?? this.addTerm(word)).entries.push(entry);
     }
+  }
+
+  private addTerm(word: string): Term {
+    const term: Term = {
+      word,
+      foldedWord: foldSpelling(word),
+      entries: [],
+      translations: new Set(),
+    };
+    this.terms.set(word, term);
+    this.foldedWords.add(term.foldedWord);
+    for (const affix of listAffixes(word)) {
+      const terms = this.termsByAffix.get(affix) ?? [];
+      terms.push(term);
+      this.termsByAffix.set(affix, terms);
+    }
+    return term;
   }
 
   /**
@@ -107,4 +125,17 @@ export class Vocabulary {
       });
     }
   }
+}
+
+/**
+ * Returns the first two, last two and outer two letters of the word and of its folded spelling.
+ * One edit leaves at least one of these pairs intact.
+ */
+function listAffixes(word: string): string[] {
+  const affixes = [word, foldSpelling(word)].flatMap((text) => [
+    `${text.slice(0, 2)}*`,
+    `*${text.slice(-2)}`,
+    `${text.slice(0, 1)}*${text.slice(-1)}`,
+  ]);
+  return [...new Set(affixes)];
 }

@@ -79,6 +79,16 @@ describe('buildStreetIndex', () => {
     expect(streets).toMatchObject([{ name: 'Carrer Prova', aliases: ['Carrer Prueba'] }]);
   });
 
+  it.each([
+    ['padding', { nomoficial: "  VALL  D'OR\u0000" }],
+    ['a curly apostrophe', { nomoficial: 'VALL D’OR' }],
+    ['only a translation', { nomoficial: null, traducnooficial: "VALL D'OR" }],
+  ])('reads a name with %s', async (_description, properties) => {
+    await writeFeatures('vias.geojson', [buildStreet(properties)]);
+
+    expect((await buildIndex()).streets[0].name).toBe("Carrer Vall d'Or");
+  });
+
   it('gives each house number the area that contains it, or else the nearest', async () => {
     await writeFeatures('portales.geojson', [
       buildEntrance([-0.35, 39.45], { numportal: 5 }),

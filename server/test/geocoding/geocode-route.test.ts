@@ -8,7 +8,7 @@ import { createTestApp } from '../support/test-app';
 
 async function postGeocode(query: string, indexPath?: string): Promise<Response> {
   const { app, api, close } = await createTestApp({
-    environment: { STREET_INDEX_PATH: indexPath },
+    environment: { STREET_INDEX_PATH: indexPath, LOG_LEVEL: 'fatal' },
   });
   onTestFinished(close);
   const creator = await createUser(app, { role: 'creator' });

@@ -42,7 +42,11 @@ export function readText({ properties }: Feature, key: string): string {
   if (typeof value !== 'string' && typeof value !== 'number') {
     throw new Error(`${key} (${JSON.stringify(value)}) must be a string, a number or null`);
   }
-  return String(value).normalize().replace(/\s+/g, ' ').trim();
+  return String(value)
+    .normalize()
+    .replace(/[\s\p{Control}]+/gu, ' ')
+    .replaceAll('’', "'")
+    .trim();
 }
 
 /** The city's exports write codes both as numbers and as strings. */

@@ -42,14 +42,15 @@ export async function readOpenData(inputDirectory: string): Promise<OpenData> {
 
 function parseStreet(feature: Feature): RegisteredStreet[] {
   const isRetired = readText(feature, 'fechabaja') !== '';
-  const officialName = readText(feature, 'nomoficial');
+  const translatedName = readText(feature, 'traducnooficial');
+  const officialName = readText(feature, 'nomoficial') || translatedName;
   if (isRetired || officialName === '') return [];
   return [
     {
       streetCode: readInteger(feature, 'codvia'),
       typeCode: readText(feature, 'codtipovia'),
       officialName,
-      translatedName: readText(feature, 'traducnooficial'),
+      translatedName,
     },
   ];
 }
