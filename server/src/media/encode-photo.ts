@@ -28,6 +28,9 @@ const MAX_PHOTO_HEIGHT = 2 * MAX_PHOTO_WIDTH;
 const THUMBHASH_INPUT_SIZE = 64;
 const WEBP_OPTIONS = { quality: 80, effort: 2 };
 
+// Each upload is processed once, so the libvips cache would only retain its decoded pixels.
+sharp.cache(false);
+
 /**
  * Validates an upload by decoding it, and encodes its WebP variants. The variants are made from
  * raw pixels, so none of the upload's metadata reaches them.
@@ -36,9 +39,11 @@ export async function encodePhoto(input: Buffer): Promise<EncodedPhoto> {
   await validateHeader(input);
   const bitmap = await decodeBitmap(input).catch(throwUnreadableError);
   const { width, height } = bitmap.info;
-  const variants = await Promise.all(
-    getVariantWidths(width).map((variantWidth) => encodeVariant(bitmap, variantWidth)),
-  );
+  // One variant at a time, so an upload holds one thread and one encoder's memory.
+  const variants: PhotoVariant[] = [];
+  for (const variantWidth of getVariantWidths(width)) {
+    variants.push(await encodeVariant(bitmap, variantWidth));
+  }
   return { width, height, thumbhash: await computeThumbhash(bitmap), variants };
 }
 
