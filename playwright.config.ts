@@ -32,6 +32,8 @@ export default defineConfig({
     actionTimeout: 15_000,
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      // Phones do not hint fonts, and hinting changes the width of text.
+      args: ['--font-render-hinting=none'],
     },
   },
   projects: [
