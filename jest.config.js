@@ -2,6 +2,7 @@ const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
+const PLATFORM_TESTS = '<rootDir>/test/{acceptance,native}/*.test.{ts,tsx}';
 
 /** Packages that ship untranspiled source or ES modules, by name prefix. */
 const TRANSFORMED_PACKAGES = [
@@ -53,7 +54,7 @@ module.exports = {
       '<rootDir>/src/**/*.test.{ts,tsx}',
       '<rootDir>/test/config/*.test.ts',
     ]),
-    createProject('ios', iosPreset, ['<rootDir>/test/acceptance/*.test.tsx']),
-    createProject('android', androidPreset, ['<rootDir>/test/acceptance/*.test.tsx']),
+    createProject('ios', iosPreset, [PLATFORM_TESTS]),
+    createProject('android', androidPreset, [PLATFORM_TESTS]),
   ],
 };
