@@ -4,6 +4,8 @@ import { buildDailyHours, buildOccurrence, toInstant } from './support/schedules
 
 const fixture = setUpPlanFixture();
 
+const SATURDAY = { startDate: '2027-02-13', endDate: '2027-02-13' };
+
 async function createDatedPlan(title: string, start: string, end?: string): Promise<void> {
   await fixture.createPlan({ title, occurrences: [buildOccurrence(start, end)] });
 }
@@ -36,6 +38,25 @@ describe('list order', () => {
     const titles = await fixture.listTitles({ datePreset: 'today', sort: 'datedFirst' });
 
     expect(titles).toEqual(['Running', 'Tonight', 'Exhibition', 'Ended', 'Open', 'Closed']);
+  });
+
+  it("shows a future day's own occurrence, not the night before's, with sort=datedFirst", async () => {
+    await fixture.createPlan({
+      occurrences: [buildOccurrence('02-12 22:30'), buildOccurrence('02-13 22:30')],
+    });
+
+    const plans = await fixture.listPlans({ ...SATURDAY, sort: 'datedFirst' });
+
+    expect(plans).toMatchObject([{ occurrence: { startsAt: toInstant('02-13 22:30') } }]);
+  });
+
+  it('has plans that start on a future day before continuing ones with sort=datedFirst', async () => {
+    await createDatedPlan('Friday night', '02-12 22:30');
+    await createDatedPlan('Saturday', '02-13 20:00');
+
+    const titles = await fixture.listTitles({ ...SATURDAY, sort: 'datedFirst' });
+
+    expect(titles).toEqual(['Saturday', 'Friday night']);
   });
 
   it('has the most recently published venue first', async () => {

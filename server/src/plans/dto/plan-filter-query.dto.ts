@@ -94,7 +94,10 @@ export class PlanFilterQueryDto {
 export class PlanListQueryDto extends IntersectionType(PlanFilterQueryDto, PageQueryDto) {
   @EnumProperty(PlanSort, 'PlanSort', {
     optional: true,
-    description: '`datedFirst` lists every dated plan, ended ones included, before the venues',
+    description:
+      '`datedFirst` lists every dated plan, ended ones included, before the venues. For future ' +
+      'days it prefers an occurrence that starts on them to one that continues into them. ' +
+      '`origin` overrides it',
   })
   sort?: PlanSort;
 }

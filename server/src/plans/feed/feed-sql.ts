@@ -2,6 +2,12 @@ import type { Position } from '../filter/plan-filter';
 import { NEARBY_RADIUS_METERS, type PlanFilterSql } from '../filter/plan-filter-sql';
 import { PLAN_COLUMNS } from '../plan-rows';
 import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY } from '../schedule/wall-clock';
+import {
+  matchContinuingOccurrence,
+  matchFirstStartInWindow,
+  matchLastEndedOccurrence,
+  matchNextOccurrence,
+} from './card-occurrence-sql';
 import type { FeedKey } from './feed-cursor';
 import type { FeedTier } from './feed-tiers';
 
@@ -78,7 +84,7 @@ function selectNearbyPlans(
       LEFT JOIN LATERAL (
         SELECT * FROM occurrences
         WHERE occurrences.plan_id = plans.id
-          AND (${sql.matchNextOccurrence()} OR ${sql.matchLastEndedOccurrence()})
+          AND (${matchNextOccurrence(sql)} OR ${matchLastEndedOccurrence(sql)})
         LIMIT 1
       ) AS occurrences ON true
       WHERE ${sql.matchAttributes()} AND ${sql.matchUnexpired()}
@@ -103,17 +109,21 @@ export function buildTierStatement(sql: PlanFilterSql, tier: FeedTier, slice: Ti
     case 'upcoming':
       return selectDatedPlans(
         sql,
-        `${sql.matchNextOccurrence()} AND ${matchRecentStart(sql)}`,
+        `${matchNextOccurrence(sql)} AND ${matchRecentStart(sql)}`,
         slice,
       );
     case 'longRunning':
       return selectDatedPlans(
         sql,
-        `${sql.matchNextOccurrence()} AND NOT ${matchRecentStart(sql)}`,
+        `${matchNextOccurrence(sql)} AND NOT ${matchRecentStart(sql)}`,
         slice,
       );
     case 'ended':
-      return selectDatedPlans(sql, sql.matchLastEndedOccurrence(), slice);
+      return selectDatedPlans(sql, matchLastEndedOccurrence(sql), slice);
+    case 'startingInWindow':
+      return selectDatedPlans(sql, matchFirstStartInWindow(sql), slice);
+    case 'continuing':
+      return selectDatedPlans(sql, matchContinuingOccurrence(sql), slice);
     case 'openVenues':
       return selectVenues(sql, sql.matchOpenVenue(), slice);
     case 'closedVenues':

@@ -8,10 +8,19 @@ import type { PlanFilter } from '../filter/plan-filter';
  * - `longRunning`: dated plans that began over a day ago and have not ended, by start.
  * - `openVenues`, `closedVenues`: venues, the most recently published first.
  * - `ended`: dated plans whose occurrences in the date window have all ended, by start.
+ * - `startingInWindow`, `continuing`: dated plans that start inside a future date window, and
+ *   those that only continue into it, by start.
  * - `nearby`: every matching plan, by distance.
  */
 export type FeedTier =
-  'upcoming' | 'longRunning' | 'openVenues' | 'closedVenues' | 'ended' | 'nearby';
+  | 'upcoming'
+  | 'longRunning'
+  | 'openVenues'
+  | 'closedVenues'
+  | 'ended'
+  | 'startingInWindow'
+  | 'continuing'
+  | 'nearby';
 
 export function selectFeedTiers(filter: PlanFilter, sort: PlanSort | undefined): FeedTier[] {
   if (filter.origin) {
@@ -20,7 +29,11 @@ export function selectFeedTiers(filter: PlanFilter, sort: PlanSort | undefined):
   if (filter.openNow) {
     return ['openVenues'];
   }
-  return sort === PlanSort.DatedFirst
-    ? ['upcoming', 'longRunning', 'ended', 'openVenues', 'closedVenues']
-    : ['upcoming', 'openVenues', 'longRunning', 'closedVenues', 'ended'];
+  if (sort !== PlanSort.DatedFirst) {
+    return ['upcoming', 'openVenues', 'longRunning', 'closedVenues', 'ended'];
+  }
+  const isFutureWindow = filter.dateWindow && filter.dateWindow.startsAt > filter.now;
+  return isFutureWindow
+    ? ['startingInWindow', 'continuing', 'openVenues', 'closedVenues']
+    : ['upcoming', 'longRunning', 'ended', 'openVenues', 'closedVenues'];
 }

@@ -104,54 +104,24 @@ export class PlanFilterSql {
     return `plans.open_minutes @> ${this.bindValue(minuteOfWeek, 'integer')}`;
   }
 
-  /** The row is its plan's first occurrence that overlaps the date window and has not ended. */
-  matchNextOccurrence(): string {
-    const { now, dateWindow } = this.filter;
-    const from = this.bindInstant(
-      dateWindow && dateWindow.startsAt > now ? dateWindow.startsAt : now,
-    );
-    return `NOT occurrences.is_cancelled
-      AND occurrences.previous_ends_at <= ${from} AND occurrences.effective_ends_at > ${from}
-      AND ${this.matchStartBeforeWindowEnd('occurrences')}`;
-  }
-
-  /** The row is its plan's last occurrence in the date window, and all of those have ended. */
-  matchLastEndedOccurrence(): string {
-    const { now, dateWindow } = this.filter;
-    if (!dateWindow || dateWindow.startsAt >= now) {
-      return 'false';
-    }
-    const nowParameter = this.bindInstant(now);
-    return `${this.matchOccurrence('occurrences')}
-      AND occurrences.effective_ends_at <= ${nowParameter}
-      AND NOT EXISTS (
-        SELECT FROM occurrences AS sibling
-        WHERE sibling.plan_id = occurrences.plan_id
-          AND ${this.matchOccurrence('sibling')}
-          AND (
-            sibling.effective_ends_at > ${nowParameter}
-            OR (sibling.starts_at, sibling.id) > (occurrences.starts_at, occurrences.id)
-          )
-      )`;
-  }
-
-  private matchRange(column: string, min: number, max: number): string {
-    return `${column} BETWEEN ${this.bindValue(min, 'float8')} AND ${this.bindValue(max, 'float8')}`;
-  }
-
-  private matchOccurrence(alias: string): string {
+  /** The occurrence named `alias` overlaps the date window. */
+  matchOccurrence(alias: string): string {
     return `NOT ${alias}.is_cancelled
       AND ${alias}.effective_ends_at > ${this.bindWindowStart()}
       AND ${this.matchStartBeforeWindowEnd(alias)}`;
   }
 
-  private matchStartBeforeWindowEnd(alias: string): string {
+  matchStartBeforeWindowEnd(alias: string): string {
     const endsAt = this.filter.dateWindow?.endsAt;
     return endsAt ? `${alias}.starts_at < ${this.bindInstant(endsAt)}` : 'true';
   }
 
   /** Without a date filter, the window starts now and has no end. */
-  private bindWindowStart(): string {
+  bindWindowStart(): string {
     return this.bindInstant(this.filter.dateWindow?.startsAt ?? this.filter.now);
+  }
+
+  private matchRange(column: string, min: number, max: number): string {
+    return `${column} BETWEEN ${this.bindValue(min, 'float')} AND ${this.bindValue(max, 'float')}`;
   }
 }

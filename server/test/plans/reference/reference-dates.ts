@@ -34,6 +34,13 @@ function listFilteredDays({ datePreset, startDate, endDate }: PlanQuery, now: nu
   return startDate ? listDays(startDate, endDate ?? addDays(today, OPEN_RANGE_DAY_COUNT)) : [];
 }
 
+/** Returns the wall time at which the query's period starts, if that is in the future. */
+export function findFutureStart(query: PlanQuery, now: number): string | undefined {
+  const [firstDay] = listFilteredDays(query, now);
+  const start = `${firstDay} ${query.datePreset === 'weekend' ? '18:00' : '00:00'}`;
+  return firstDay && start > toWallTime(now) ? start : undefined;
+}
+
 export function isOccurrenceMatch(
   occurrence: ReferenceOccurrence,
   query: PlanQuery,

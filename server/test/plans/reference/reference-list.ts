@@ -1,12 +1,13 @@
 import type { PlanContent } from '../../../src/plans/plan-content';
 import type { PlanQuery } from '../support/plan-client';
 import {
+  findFutureStart,
   getEffectiveEnd,
   isOccurrenceMatch,
   isVenueMatch,
   type ReferenceOccurrence,
 } from './reference-dates';
-import { isOpenAt } from './reference-hours';
+import { isOpenAt, toWallTime } from './reference-hours';
 
 const EARTH_RADIUS_METERS = 6_371_000;
 const DAY_MS = 24 * 60 * 60_000;
@@ -24,6 +25,7 @@ export interface ReferencePlan extends Pick<
 export interface ReferenceCard {
   plan: ReferencePlan;
   occurrence?: ReferenceOccurrence;
+  group: 'dated' | 'run' | 'ended' | 'open' | 'closed';
 }
 
 type SortKey = (number | string)[];
@@ -72,25 +74,42 @@ function hasMatchingAttributes(plan: ReferencePlan, query: PlanQuery, now: numbe
   );
 }
 
-function findCard(plan: ReferencePlan, query: PlanQuery, now: number): ReferenceCard | undefined {
-  if (plan.openingHours.length > 0) {
-    return isVenueMatch(plan.openingHours, query, now) ? { plan } : undefined;
-  }
+function findVenueCard(
+  plan: ReferencePlan,
+  query: PlanQuery,
+  now: number,
+): ReferenceCard | undefined {
+  const group = isOpenAt(plan.openingHours, now) ? 'open' : 'closed';
+  return isVenueMatch(plan.openingHours, query, now) ? { plan, group } : undefined;
+}
+
+function findDatedCard(
+  plan: ReferencePlan,
+  query: PlanQuery,
+  now: number,
+): ReferenceCard | undefined {
   const matches = sortByKey(plan.occurrences, ({ start, id }) => [start, id]).filter(
     (occurrence) => !occurrence.isCancelled && isOccurrenceMatch(occurrence, query, now),
   );
-  const occurrence = matches.find((match) => getEffectiveEnd(match) > now) ?? matches.at(-1);
-  return occurrence && { plan, occurrence };
+  if (matches.length === 0) {
+    return undefined;
+  }
+  const futureStart = !query.origin && query.sort === 'datedFirst' && findFutureStart(query, now);
+  if (futureStart) {
+    const occurrence = matches.find(({ start }) => toWallTime(start) >= futureStart);
+    return { plan, occurrence: occurrence ?? matches[0], group: occurrence ? 'dated' : 'run' };
+  }
+  const occurrence = matches.find((match) => getEffectiveEnd(match) > now);
+  if (!occurrence) {
+    return { plan, occurrence: matches.at(-1), group: 'ended' };
+  }
+  return { plan, occurrence, group: now - occurrence.start > DAY_MS ? 'run' : 'dated' };
 }
 
-function getGroupName({ plan, occurrence }: ReferenceCard, now: number): string {
-  if (!occurrence) {
-    return isOpenAt(plan.openingHours, now) ? 'open' : 'closed';
-  }
-  if (getEffectiveEnd(occurrence) <= now) {
-    return 'ended';
-  }
-  return now - occurrence.start > DAY_MS ? 'run' : 'dated';
+function findCard(plan: ReferencePlan, query: PlanQuery, now: number): ReferenceCard | undefined {
+  return plan.openingHours.length > 0
+    ? findVenueCard(plan, query, now)
+    : findDatedCard(plan, query, now);
 }
 
 function sortGroup(cards: ReferenceCard[]): ReferenceCard[] {
@@ -118,7 +137,5 @@ export function listReferenceCards(
     sort === 'datedFirst'
       ? ['dated', 'run', 'ended', 'open', 'closed']
       : ['dated', 'open', 'run', 'closed', 'ended'];
-  return groupNames.flatMap((name) =>
-    sortGroup(cards.filter((card) => getGroupName(card, now) === name)),
-  );
+  return groupNames.flatMap((name) => sortGroup(cards.filter((card) => card.group === name)));
 }
