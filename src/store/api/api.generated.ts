@@ -449,7 +449,7 @@ export type ListPlansApiArg = {
   limit?: number;
   /** The `nextCursor` of the previous page. */
   cursor?: string;
-  /** `datedFirst` lists every dated plan, ended ones included, before the venues */
+  /** `datedFirst` lists every dated plan, ended ones included, before the venues. For future days it prefers an occurrence that starts on them to one that continues into them. `origin` overrides it */
   sort?: PlanSort;
 };
 export type CountPlansApiResponse = /** status 200  */ PlanCountDto;
