@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
 
+import type { MapMarker } from '@/services/mapView';
 import { fontFamilies, useTheme } from '@/theme';
 import { type Camera, getVisibleBounds, type Size, toScreenPoint } from '@/utils/geo/camera';
 
@@ -13,13 +14,17 @@ const ARTWORK = { west: -0.44, north: 39.52, unitsPerLon: 6450 / 0.15, unitsPerL
 
 const MIN_LABEL_ZOOM = 12;
 
+/** A label this close to a marker, in points, would be partly covered, so it is left out. */
+const LABEL_CLEARANCE = { x: 86, y: 38 };
+
 interface BasemapProps {
   camera: Camera;
   size: Size;
+  markers: readonly MapMarker[];
 }
 
 /** Schematic València. The view box follows the camera, so it is sharp at every zoom. */
-export function Basemap({ camera, size }: BasemapProps): ReactElement {
+export function Basemap({ camera, size, markers }: BasemapProps): ReactElement {
   const { colors, isDark } = useTheme();
   const { west, south, east, north } = getVisibleBounds(camera, size);
   const viewBox = [
@@ -28,6 +33,15 @@ export function Basemap({ camera, size }: BasemapProps): ReactElement {
     (east - west) * ARTWORK.unitsPerLon,
     (north - south) * ARTWORK.unitsPerLat,
   ].join(' ');
+  const markerPoints = markers.map(({ position }) => toScreenPoint(position, camera, size));
+  const visibleLabels = labels
+    .map((label) => ({ name: label.name, ...toScreenPoint(label, camera, size) }))
+    .filter(({ x, y }) =>
+      markerPoints.every(
+        (point) =>
+          Math.abs(point.x - x) > LABEL_CLEARANCE.x || Math.abs(point.y - y) > LABEL_CLEARANCE.y,
+      ),
+    );
 
   return (
     <View aria-hidden style={styles.basemap}>
@@ -40,17 +54,17 @@ export function Basemap({ camera, size }: BasemapProps): ReactElement {
       </Svg>
       {camera.zoom >= MIN_LABEL_ZOOM && (
         <Svg {...size} style={StyleSheet.absoluteFill}>
-          {labels.map((label) => (
+          {visibleLabels.map(({ name, ...point }) => (
             <Text
-              key={label.name}
-              {...toScreenPoint(label, camera, size)}
+              key={name}
+              {...point}
               fill={colors.textSecondary}
               fontFamily={fontFamilies.bold}
               fontSize={10}
               letterSpacing={0.9}
               textAnchor="middle"
             >
-              {label.name.toUpperCase()}
+              {name.toUpperCase()}
             </Text>
           ))}
         </Svg>

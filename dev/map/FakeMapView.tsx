@@ -85,10 +85,10 @@ function MapCanvas({
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
-      <View collapsable={false} style={StyleSheet.absoluteFill} {...browserProps}>
+      <View collapsable={false} style={[StyleSheet.absoluteFill, browserStyle]} {...browserProps}>
         <GestureDetector gesture={Gesture.Simultaneous(doubleTap, tap)}>
           <View testID="basemap" collapsable={false} style={StyleSheet.absoluteFill}>
-            <Basemap camera={camera} size={size} />
+            <Basemap markers={markers} camera={camera} size={size} />
           </View>
         </GestureDetector>
         {markers.map((marker) => (
@@ -115,6 +115,9 @@ function getMarkerStyle(marker: MapMarker, camera: Camera, size: Size): ViewStyl
     ],
   };
 }
+
+// Unlike `overflow: hidden`, this stops a browser from scrolling to a focused marker.
+const browserStyle: object = { contain: 'paint' };
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden' },

@@ -91,6 +91,21 @@ for (const locale of ['en-GB', 'es-ES', 'ca-ES']) {
   });
 }
 
+test('a saved and selected pin with the longest price stays in its frame', async ({
+  app,
+  page,
+}) => {
+  const session = await app.signIn();
+  const { id } = await app.findPlan('paella');
+  await app.api.sendRequest('PUT', `/me/saved-plans/${id}`, { body: {}, session });
+  await openMap(app, [{ ...TWO_PINS[0], id, priceMin: 4000.04, priceMax: 9000.04 }]);
+
+  await app.getButton(/, saved$/).click();
+
+  await expect(page.getByTestId('map-marker')).toHaveAttribute('aria-selected', 'true');
+  expect(await findMarkerFaults(page)).toEqual([]);
+});
+
 test('a drag that starts on a pin pans the map and selects nothing', async ({ app, page }) => {
   await openMap(app, TWO_PINS);
   const [start] = await readMarkerBoxes(page);

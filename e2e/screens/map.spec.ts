@@ -39,11 +39,21 @@ test('map, areas, preview and list', async ({ app, page }) => {
   await openAreaSheet(app);
   await app.captureScreen('map-areas');
   await selectArea(app, 'Quatre Carreres');
-  await getPins(app).last().click();
-  await app.captureScreen('map-preview');
+  await app.captureScreen('map-area');
 
+  await openAreaSheet(app);
+  await selectArea(app, app.t('map.areas.wholeCity'));
+  await app.getButton(app.t('filters.datePresets.weekend')).click();
+  await expect(app.getButton(app.t('map.loading'))).toBeHidden();
+  await getPins(app).last().dispatchEvent('click');
+  await app.captureScreen('map-preview');
+});
+
+test('map offline', async ({ app }) => {
+  await app.openPath('/map');
+  await getMarkers(app).first().waitFor();
   await app.setOnline(false);
-  await getPins(app).first().click();
+  await getPins(app).last().dispatchEvent('click');
   await app.captureScreen('map-offline');
 });
 

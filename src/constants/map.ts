@@ -12,7 +12,7 @@ export const CITY_BOUNDS = {
 };
 
 /** From the old town to the Ciutat de les Arts: what the map shows first. */
-export const CITY_CORE_BOUNDS = { west: -0.381, south: 39.459, east: -0.352, north: 39.479 };
+export const CITY_CORE_BOUNDS = { west: -0.377, south: 39.461, east: -0.354, north: 39.481 };
 
 export const MIN_ZOOM = 10;
 export const MAX_ZOOM = 18;

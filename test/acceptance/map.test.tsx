@@ -30,7 +30,7 @@ const MARKET = {
   priceMax: null,
   area: 'algiros',
   lat: 39.478,
-  lon: -0.35,
+  lon: -0.355,
 };
 const BOAT = {
   title: 'Albufera by boat',
@@ -129,7 +129,7 @@ describe('markers', () => {
 });
 
 describe('selection', () => {
-  beforeEach(() => publishPlans(JAZZ, MARKET, { ...BOAT, lat: 39.486, lon: -0.38 }));
+  beforeEach(() => publishPlans(JAZZ, MARKET, { ...BOAT, lat: 39.486, lon: -0.376 }));
 
   it('closes the preview on a tap on the map', async () => {
     await openMap();

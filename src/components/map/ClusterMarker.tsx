@@ -11,6 +11,7 @@ import { CLUSTER_METRICS, getCountRows, measureMarker } from '@/utils/clustering
 import type { PinGroup } from '@/utils/clustering/pinGroup';
 import { formatPriceLabel } from '@/utils/price/formatPriceLabel';
 
+import { getMarkerShadow } from './markerShadow';
 import { MarkerText } from './MarkerText';
 
 interface ClusterMarkerProps {
@@ -70,16 +71,16 @@ export const ClusterMarker = memo(function ClusterMarker({
   );
 });
 
-const createStyles = ({ colors, shadows }: Theme) =>
+const createStyles = (theme: Theme) =>
   StyleSheet.create({
     cluster: {
-      ...shadows.floating,
+      ...getMarkerShadow(theme),
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radii.button,
-      backgroundColor: colors.surface,
+      backgroundColor: theme.colors.surface,
     },
-    selected: { backgroundColor: colors.inverse },
+    selected: { backgroundColor: theme.colors.inverse },
     row: { flexDirection: 'row', gap: CLUSTER_METRICS.columnGap },
     count: { flexDirection: 'row', alignItems: 'center', gap: CLUSTER_METRICS.iconGap },
   });

@@ -9,6 +9,7 @@ import { radii, type Theme, useStyles, useTheme } from '@/theme';
 import { measurePin, PIN_METRICS } from '@/utils/clustering/markerSize';
 import { formatPriceLabel, type Price } from '@/utils/price/formatPriceLabel';
 
+import { getMarkerShadow } from './markerShadow';
 import { MarkerText } from './MarkerText';
 
 interface PricePinProps {
@@ -65,12 +66,12 @@ export function PricePin({ category, price, isSelected, isSaved }: PricePinProps
 
 const TAIL_SIDE = 7;
 
-const createStyles = ({ shadows }: Theme) =>
+const createStyles = (theme: Theme) =>
   StyleSheet.create({
     frame: { alignItems: 'center', justifyContent: 'flex-end' },
     pin: { alignItems: 'center', paddingBottom: PIN_METRICS.tailHeight },
     selectedPin: { transformOrigin: 'bottom', transform: [{ scale: PIN_METRICS.selectedScale }] },
-    shadow: shadows.floating,
+    shadow: getMarkerShadow(theme),
     pill: {
       flexDirection: 'row',
       alignItems: 'center',

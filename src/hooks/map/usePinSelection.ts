@@ -1,8 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { PlanPinDto } from '@/store/api/api.generated';
-import { revealPosition } from '@/utils/geo/camera';
+import { measureMarker } from '@/utils/clustering/markerSize';
+import { createPinGroup } from '@/utils/clustering/pinGroup';
+import { revealPin } from '@/utils/geo/camera';
 
+import { useLabelOptions } from './useLabelOptions';
 import type { MapCamera } from './useMapCamera';
 
 /** The height of a preview card with a two-line title, with its margins. */
@@ -18,6 +21,7 @@ export function usePinSelection<Pin extends PlanPinDto>(
   pins: readonly Pin[],
   { camera, viewport, moveCamera }: MapCamera,
 ): PinSelection<Pin> {
+  const labelOptions = useLabelOptions();
   const [selectedPlanId, selectPlan] = useState<string | null>(null);
   const selectedPin = pins.find(({ id }) => id === selectedPlanId);
   // A filter that removes the selected plan also ends the selection.
@@ -26,7 +30,8 @@ export function usePinSelection<Pin extends PlanPinDto>(
   const revealSelectedPin = useEffectEvent(() => {
     if (!selectedPin) return;
     const bottomInset = viewport.bottomInset + PREVIEW_HEIGHT;
-    const target = revealPosition(camera, selectedPin, { ...viewport, bottomInset });
+    const pinSize = measureMarker(createPinGroup(selectedPin), labelOptions);
+    const target = revealPin(camera, { ...viewport, bottomInset }, selectedPin, pinSize);
     if (target !== camera) moveCamera(target);
   });
   useEffect(() => revealSelectedPin(), [selectedPlanId]);

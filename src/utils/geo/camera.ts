@@ -22,7 +22,7 @@ export interface Viewport extends Size {
 }
 
 /** The space kept around fitted bounds, so that the markers on their edges stay whole. */
-const FIT_PADDING = 64;
+const FIT_PADDING = { x: 72, y: 50 };
 
 export function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
@@ -63,18 +63,23 @@ export function fitCamera(bounds: Bounds, viewport: Viewport, maxZoom: number): 
   const southEast = projectPosition({ lat: bounds.south, lon: bounds.east }, 0);
   const uncoveredHeight = viewport.height - viewport.topInset - viewport.bottomInset;
   const scale = Math.min(
-    Math.max(viewport.width - 2 * FIT_PADDING, 1) / (southEast.x - northWest.x),
-    Math.max(uncoveredHeight - 2 * FIT_PADDING, 1) / (southEast.y - northWest.y),
+    Math.max(viewport.width - 2 * FIT_PADDING.x, 1) / (southEast.x - northWest.x),
+    Math.max(uncoveredHeight - 2 * FIT_PADDING.y, 1) / (southEast.y - northWest.y),
   );
   return centerCamera(bounds, viewport, clampZoom(Math.min(Math.log2(scale), maxZoom)));
 }
 
-/** Returns the shortest pan that brings a marker at `position` into view between the insets. */
-export function revealPosition(camera: Camera, position: Position, viewport: Viewport): Camera {
+/** Returns the shortest pan that shows a whole pin of `pinSize` between the insets. */
+export function revealPin(
+  camera: Camera,
+  viewport: Viewport,
+  position: Position,
+  pinSize: Size,
+): Camera {
   const { width, height, topInset, bottomInset } = viewport;
   const point = toScreenPoint(position, camera, viewport);
-  const x = point.x - clampValue(point.x, FIT_PADDING, width - FIT_PADDING);
-  const y = point.y - clampValue(point.y, topInset + FIT_PADDING, height - bottomInset);
+  const x = point.x - clampValue(point.x, pinSize.width / 2, width - pinSize.width / 2);
+  const y = point.y - clampValue(point.y, topInset + pinSize.height, height - bottomInset);
   if (x === 0 && y === 0) return camera;
   return { center: offsetPosition(camera.center, { x, y }, camera.zoom), zoom: camera.zoom };
 }

@@ -6,5 +6,5 @@ export const location: Translations['location'] = {
     noFix: 'No et trobem. Comprova que la ubicació està activada i torna-ho a provar.',
     outsideCity: 'Estàs lluny de València, així que et mostrem tota la ciutat.',
   },
-  openSettings: 'Configuració',
+  openSettings: 'Ajustos',
 };
