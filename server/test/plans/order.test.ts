@@ -78,6 +78,17 @@ describe('paging', () => {
     expect(page).toEqual({ items: [expect.anything(), expect.anything()] });
   });
 
+  it('answers 304 for an unchanged page that has a cursor', async () => {
+    await createPlanInEachTier();
+    const { api, clock } = fixture.testApp;
+    const { headers } = await api.get('/plans?limit=2');
+
+    clock.advanceTime(30_000);
+    const response = await api.get('/plans?limit=2').set('If-None-Match', headers.etag);
+
+    expect(response.status).toBe(304);
+  });
+
   it('keeps the order of the first page when time passes between pages', async () => {
     await createPlanInEachTier();
     const { nextCursor } = await fixture.getPage({ datePreset: 'today', limit: 3 });

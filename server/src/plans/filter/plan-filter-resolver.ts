@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../../common/clock';
 import type { PlanFilterQueryDto } from '../dto/plan-filter-query.dto';
 import { PlansRepository } from '../plans.repository';
+import { truncateToMinute } from '../schedule/wall-clock';
 import { parsePlanFilter, type PlanFilter } from './plan-filter';
 
 @Injectable()
@@ -11,17 +12,16 @@ export class PlanFilterResolver {
     private readonly clock: Clock,
   ) {}
 
-  /**
-   * The search text is converted in a statement of its own, so that the planner sees the words
-   * and can estimate how many plans they match.
-   */
   async resolveFilter(
     query: PlanFilterQueryDto,
     now: Date = this.clock.getCurrentTime(),
   ): Promise<PlanFilter> {
-    const filter = parsePlanFilter(query, now);
-    return query.searchQuery
-      ? { ...filter, tsQuery: await this.plansRepository.buildTsQuery(query.searchQuery) }
-      : filter;
+    // A cursor carries the filter's instant. With milliseconds, no two pages would share an ETag.
+    const filter = parsePlanFilter(query, truncateToMinute(now));
+    if (!query.searchQuery) {
+      return filter;
+    }
+    // With the finished tsquery as a parameter, the planner can estimate how many plans match.
+    return { ...filter, tsQuery: await this.plansRepository.buildTsQuery(query.searchQuery) };
   }
 }

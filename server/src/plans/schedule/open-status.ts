@@ -5,6 +5,7 @@ import {
   getNextClockChange,
   MILLISECONDS_PER_MINUTE,
   MINUTES_PER_WEEK,
+  truncateToMinute,
 } from './wall-clock';
 
 function containsMinute(openMinutes: MinuteRange[], minuteOfWeek: number): boolean {
@@ -53,7 +54,7 @@ function findNextChange(openMinutes: MinuteRange[], isOpen: boolean, from: numbe
 
 /** `openMinutes` has at least one range. */
 export function getOpenStatus(openMinutes: MinuteRange[], now: Date): OpenStatusDto {
-  const minuteStart = now.getTime() - (now.getTime() % MILLISECONDS_PER_MINUTE);
+  const minuteStart = truncateToMinute(now).getTime();
   const isOpen = containsMinute(openMinutes, getMinuteOfWeek(minuteStart));
   const changesAt = findNextChange(openMinutes, isOpen, minuteStart);
   return { isOpen, changesAt: changesAt?.toISOString() ?? null };

@@ -11,6 +11,10 @@ const EPOCH_MINUTE_OF_WEEK = 3 * MINUTES_PER_DAY;
 
 const cityZone = moment.tz.zone(CITY_TIME_ZONE) as moment.MomentZone;
 
+export function truncateToMinute(instant: Date): Date {
+  return new Date(instant.getTime() - (instant.getTime() % MILLISECONDS_PER_MINUTE));
+}
+
 /** Returns the wall-clock minutes since Monday 00:00 in Europe/Madrid. */
 export function getMinuteOfWeek(timestamp: number): number {
   const wallClockMinutes = Math.floor(
