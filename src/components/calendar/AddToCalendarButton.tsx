@@ -2,10 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
+import { Touchable } from '@/components/ui/Touchable';
 import type { OccurrenceDto, PlanDetailDto } from '@/store/api/api.generated';
-import { radii, sizes } from '@/theme';
+import { radii, sizes, useStyles, type Theme } from '@/theme';
 
 import { OccurrenceTargets } from './OccurrenceTargets';
 import { VenueVisitForm } from './VenueVisitForm';
@@ -19,6 +20,7 @@ interface AddToCalendarButtonProps {
 
 export function AddToCalendarButton({ plan, occurrence }: AddToCalendarButtonProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles(createStyles);
   const [isOpen, setIsOpen] = useState(false);
   const isEnabled = plan !== undefined && (occurrence !== null || plan.openingHours.length > 0);
 
@@ -28,13 +30,14 @@ export function AddToCalendarButton({ plan, occurrence }: AddToCalendarButtonPro
 
   return (
     <>
-      <IconButton
-        icon="calendar-outline"
+      <Touchable
         aria-label={t('calendar.add.title')}
         disabled={!isEnabled}
         onPress={() => setIsOpen(true)}
         style={styles.button}
-      />
+      >
+        <Icon name="calendar-outline" />
+      </Touchable>
       {isEnabled && (
         <Sheet isOpen={isOpen} onClose={closeSheet} title={t('calendar.add.title')}>
           {occurrence ? (
@@ -48,6 +51,17 @@ export function AddToCalendarButton({ plan, occurrence }: AddToCalendarButtonPro
   );
 }
 
-const styles = StyleSheet.create({
-  button: { width: sizes.button, height: sizes.button, borderRadius: radii.button },
-});
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    button: {
+      width: sizes.button,
+      minWidth: sizes.touchTarget,
+      flexShrink: 1,
+      height: sizes.button,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: radii.button,
+    },
+  });

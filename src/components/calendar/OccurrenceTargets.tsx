@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Spinner } from '@/components/ui/Spinner';
 import { useCalendarExport } from '@/hooks/calendar/useCalendarExport';
 import { useAddToAppPlans } from '@/hooks/collections/useAddToAppPlans';
+import { useNow } from '@/hooks/time/useNow';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { OccurrenceDto, PlanDetailDto } from '@/store/api/api.generated';
 import { radii, spacing, useStyles, type Theme } from '@/theme';
@@ -32,7 +33,7 @@ export function OccurrenceTargets({
   const language = useLanguage();
   const addToAppPlans = useAddToAppPlans();
   const { failure, isExporting, exportEvent } = useCalendarExport(plan, onDone);
-  const { dayLabel, timeLabel } = formatOccurrenceSpan(occurrence, 'long', language);
+  const now = useNow();
   const addIcon = <Icon name="add" size={22} color="primary" />;
 
   function handleAppPlansPress(): void {
@@ -46,7 +47,7 @@ export function OccurrenceTargets({
 
   return (
     <>
-      <EventSummary plan={plan} subtitle={`${dayLabel} · ${timeLabel}`} />
+      <EventSummary plan={plan} subtitle={formatOccurrenceSpan(occurrence, now, language)} />
       {failure ? (
         <ExportFailureNotice
           failure={failure}

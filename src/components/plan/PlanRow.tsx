@@ -121,5 +121,5 @@ const styles = StyleSheet.create({
   struckThrough: { textDecorationLine: 'line-through' },
   footer: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   byline: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  action: { position: 'absolute', top: 2, right: 0 },
+  action: { position: 'absolute', top: -2, right: 0 },
 });

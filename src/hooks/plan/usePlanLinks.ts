@@ -33,7 +33,7 @@ export function usePlanLinks(): PlanLinks {
       WebBrowser.openBrowserAsync(url).catch(showLinkError);
     },
     sharePlan(plan, occurrence) {
-      const message = formatShareMessage(plan, occurrence, language);
+      const message = formatShareMessage(plan, occurrence, new Date(), language);
       Share.share({ title: plan.title, message }, { subject: plan.title }).catch(() =>
         showToast({ message: t('plan.detail.shareFailed'), tone: 'error' }),
       );

@@ -6,7 +6,6 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/feedback/Banner';
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
-import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useCalendarPlans } from '@/hooks/calendar/useCalendarPlans';
@@ -15,7 +14,7 @@ import { useCalendarSelection } from '@/hooks/calendar/useCalendarSelection';
 import { useListContentStyle } from '@/hooks/ui/useListContentStyle';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import type { PlanSummaryDto } from '@/store/api/api.generated';
-import { sizes, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import { getMonth } from '@/utils/calendar/monthGrid';
 
 import { DayHeading } from './DayHeading';
@@ -25,7 +24,6 @@ import { MonthGrid } from './MonthGrid';
 import { MonthHeader } from './MonthHeader';
 
 const SCOPES: CalendarScope[] = ['all', 'saved'];
-const TODAY_BUTTON_CLEARANCE = sizes.touchTarget + spacing.xl;
 
 export function CalendarScreen(): ReactElement {
   const { t } = useTranslation();
@@ -43,18 +41,9 @@ export function CalendarScreen(): ReactElement {
   // When the day's list has failed too, its own error state already offers the retry.
   const isMonthErrorVisible = Boolean(monthError) && !calendarDays && dayPlans !== undefined;
 
-  function scrollToGrid(): void {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }
-
   function handleMonthShift(monthCount: number): void {
-    scrollToGrid();
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
     shiftMonth(monthCount);
-  }
-
-  function handleTodayPress(): void {
-    scrollToGrid();
-    selectToday();
   }
 
   function browsePlans(): void {
@@ -81,7 +70,7 @@ export function CalendarScreen(): ReactElement {
         )}
         ListHeaderComponent={
           <View style={styles.listHeader}>
-            <OfflineBanner />
+            {(calendarDays ?? dayPlans) && <OfflineBanner />}
             <SegmentedControl
               aria-label={t('calendar.scopeLabel')}
               options={SCOPES.map((value) => ({ value, label: t(`calendar.scopes.${value}`) }))}
@@ -104,7 +93,11 @@ export function CalendarScreen(): ReactElement {
                 action={{ label: t('common.retry'), onPress: () => void refetch() }}
               />
             )}
-            <DayHeading day={selectedDay} calendarDays={calendarDays} />
+            <DayHeading
+              day={selectedDay}
+              calendarDays={calendarDays}
+              onTodayPress={month === getMonth(today) ? undefined : selectToday}
+            />
           </View>
         }
         ListFooterComponent={
@@ -114,25 +107,12 @@ export function CalendarScreen(): ReactElement {
         // Venues recur from day to day, and anchoring on one would scroll the grid away.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<RefreshControl {...refreshControlProps} />}
-        contentContainerStyle={{ ...contentStyle, paddingBottom: TODAY_BUTTON_CLEARANCE }}
+        contentContainerStyle={contentStyle}
       />
-      {month !== getMonth(today) && (
-        <View style={styles.todayButton}>
-          <Button
-            label={t('calendar.today')}
-            icon="today-outline"
-            variant="inverse"
-            size="small"
-            isFloating
-            onPress={handleTodayPress}
-          />
-        </View>
-      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   listHeader: { gap: spacing.md },
-  todayButton: { position: 'absolute', left: spacing.screen, bottom: spacing.md },
 });

@@ -83,7 +83,7 @@ export function MonthGrid({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, padding: spacing.sm, paddingTop: spacing.md, paddingBottom: 6 },
+  card: { gap: spacing.xs, padding: spacing.sm, paddingTop: spacing.md },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { LargeHeader } from '@/components/ui/LargeHeader';
 import { Text } from '@/components/ui/Text';
-import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 import { useLanguage } from '@/i18n/useLanguage';
 import { getFirstDay } from '@/utils/calendar/monthGrid';
 import { formatDay } from '@/utils/dates/formatDates';
@@ -14,18 +14,21 @@ interface MonthHeaderProps {
   onShiftMonth: (monthCount: number) => void;
 }
 
+/** The narrowest window that fits "Septiembre 2027" at display size beside the buttons. */
+const MIN_DISPLAY_TITLE_WIDTH = 375;
+
 export function MonthHeader({ month, onShiftMonth }: MonthHeaderProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isNarrowWindow = useIsNarrowWindow();
+  const isCompact = useWindowDimensions().width < MIN_DISPLAY_TITLE_WIDTH;
   const firstDay = getFirstDay(month);
 
   return (
     <LargeHeader
       title={
-        <Text variant={isNarrowWindow ? 'title' : 'display'}>
+        <Text variant={isCompact ? 'title' : 'display'}>
           {formatDay(firstDay, 'month', language)}{' '}
-          <Text weight="medium" color="textSecondary">
+          <Text variant={isCompact ? 'heading' : 'display'} weight="medium" color="textSecondary">
             {formatDay(firstDay, 'year', language)}
           </Text>
         </Text>

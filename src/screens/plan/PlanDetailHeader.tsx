@@ -15,7 +15,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { BackButton } from '@/components/ui/BackButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { maxFontScales, radii, sizes, spacing, useStyles, type Theme } from '@/theme';
+import { maxFontScales, radii, sizes, spacing, useStyles, useTheme, type Theme } from '@/theme';
 
 interface PlanDetailHeaderProps {
   title: string;
@@ -39,6 +39,7 @@ export function PlanDetailHeader({
 }: PlanDetailHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [isOverPhoto, setIsOverPhoto] = useState(true);
@@ -61,16 +62,21 @@ export function PlanDetailHeader({
     opacity: interpolate(scrollOffset.get() - titleOffset, [0, FADE_DISTANCE], [0, 1], 'clamp'),
   }));
 
+  const scrimShadow = `0 0 ${insets.top + spacing.sm}px ${insets.top * 0.8}px ${colors.backdrop}`;
   const buttonVariant = isOverPhoto ? 'floating' : 'outlined';
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
       {isFocused && isOverPhoto && <StatusBar style="light" />}
-      <View style={styles.statusBarScrim} />
+      <View style={[styles.statusBarScrim, { boxShadow: scrimShadow }]} />
       <Animated.View
         style={[styles.background, isOverPhoto && styles.untouchable, backgroundStyle]}
       />
       <BackButton variant={buttonVariant} />
-      <Animated.View aria-hidden style={[styles.title, styles.untouchable, titleStyle]}>
+      <Animated.View
+        testID="plan-header-title"
+        aria-hidden
+        style={[styles.title, styles.untouchable, titleStyle]}
+      >
         {!isOverPhoto && (
           <Text
             variant="heading"
@@ -115,7 +121,6 @@ const createStyles = ({ colors }: Theme) =>
       left: 0,
       right: 0,
       height: 40,
-      boxShadow: `0 0 56px 44px ${colors.backdrop}`,
     },
     background: {
       ...StyleSheet.absoluteFill,

@@ -12,29 +12,22 @@ import { formatOccurrenceSpan } from './formatOccurrenceSpan';
 export function formatShareMessage(
   plan: PlanDetailDto,
   occurrence: OccurrenceDto | null,
+  now: Date,
   language: Language,
 ): string {
+  const scheduleLines = occurrence
+    ? [formatOccurrenceSpan(occurrence, now, language)]
+    : groupWeeklyHours(plan.openingHours, language).map(
+        (row) => `${row.weekdaysLabel}: ${row.hoursLabel}`,
+      );
+
   return [
     plan.title,
-    ...formatScheduleLines(plan, occurrence, language),
+    ...scheduleLines,
     formatPriceLabel(plan, language),
     formatFullAddress(plan),
     buildPlaceUrl(plan),
     '',
     `Eixim: ${buildPlanDeepLink(plan.id, occurrence?.id)}`,
   ].join('\n');
-}
-
-function formatScheduleLines(
-  plan: PlanDetailDto,
-  occurrence: OccurrenceDto | null,
-  language: Language,
-): string[] {
-  if (occurrence) {
-    const { dayLabel, timeLabel } = formatOccurrenceSpan(occurrence, 'longWithYear', language);
-    return [`${dayLabel} · ${timeLabel}`];
-  }
-  return groupWeeklyHours(plan.openingHours, language).map(
-    ({ weekdaysLabel, hoursLabel }) => `${weekdaysLabel}: ${hoursLabel}`,
-  );
 }

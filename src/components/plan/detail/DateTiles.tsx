@@ -7,7 +7,8 @@ import { maxFontScales, spacing } from '@/theme';
 
 import { DateTile } from './DateTile';
 
-const BASE_TILE_WIDTH = 98;
+const TILE_WIDTH = 84;
+const TIME_RANGE_TILE_WIDTH = 98;
 const TILE_GAP = spacing.sm;
 
 export function DateTiles({
@@ -17,7 +18,8 @@ export function DateTiles({
 }: DateSelectionState): ReactElement {
   const { t } = useTranslation();
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const tileWidth = BASE_TILE_WIDTH * Math.min(fontScale, maxFontScales.text);
+  const baseWidth = options.some(({ endsAt }) => endsAt) ? TIME_RANGE_TILE_WIDTH : TILE_WIDTH;
+  const tileWidth = baseWidth * Math.min(fontScale, maxFontScales.text);
   const itemWidth = tileWidth + TILE_GAP;
 
   // Scrolls only when the selected tile would be cut off, and keeps the previous tile in view.

@@ -4,8 +4,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import type { DateSelectionState } from '@/hooks/plan/useDateSelection';
 import { useNow } from '@/hooks/time/useNow';
 import { useLanguage } from '@/i18n/useLanguage';
-import { isYearRequired } from '@/utils/dates/formatDates';
-import { formatOccurrenceSpan } from '@/utils/plans/formatOccurrenceSpan';
+import { formatOccurrenceDays, formatOccurrenceTimes } from '@/utils/plans/formatOccurrenceSpan';
 import { isMultiDayOccurrence } from '@/utils/plans/occurrences';
 
 import { DateTiles } from './DateTiles';
@@ -20,14 +19,16 @@ export function PlanDates(dateSelection: DateSelectionState): ReactElement | nul
   }
 
   const hasChoice = options.length > 1;
-  const dayStyle = isYearRequired(selectedOccurrence.lastDay, now) ? 'longWithYear' : 'long';
-  const { dayLabel, timeLabel } = formatOccurrenceSpan(selectedOccurrence, dayStyle, language);
 
   return (
     <>
       {hasChoice && <DateTiles {...dateSelection} />}
       {(!hasChoice || isMultiDayOccurrence(selectedOccurrence)) && (
-        <ListRow icon="calendar-clear-outline" title={dayLabel} subtitle={timeLabel} />
+        <ListRow
+          icon="calendar-clear-outline"
+          title={formatOccurrenceDays(selectedOccurrence, now, language)}
+          subtitle={formatOccurrenceTimes(selectedOccurrence, language)}
+        />
       )}
     </>
   );

@@ -35,7 +35,7 @@ export function PlanSections({
       <View>
         {isVenue ? <OpenStatusRow plan={plan} /> : <PlanDates {...dateSelection} />}
         <PlaceRow plan={plan} />
-        {plan.websiteUrl !== null && <WebsiteRow url={plan.websiteUrl} />}
+        {plan.websiteUrl !== null && <WebsiteRow url={plan.websiteUrl} isVenue={isVenue} />}
         <View style={styles.description}>
           {plan.creator && (
             <RecommendationCard plan={plan} creator={plan.creator} isPreview={isPreview} />

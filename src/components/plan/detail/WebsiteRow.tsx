@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { usePlanLinks } from '@/hooks/plan/usePlanLinks';
 
-export function WebsiteRow({ url }: { url: string }): ReactElement {
+export function WebsiteRow({ url, isVenue }: { url: string; isVenue: boolean }): ReactElement {
   const { t } = useTranslation();
   const { openWebsite } = usePlanLinks();
 
@@ -13,7 +13,7 @@ export function WebsiteRow({ url }: { url: string }): ReactElement {
     <ListRow
       role="link"
       icon="globe-outline"
-      title={t('plan.detail.website')}
+      title={isVenue ? t('plan.detail.website') : t('plan.detail.tickets')}
       subtitle={new URL(url).hostname.replace(/^www\./, '')}
       trailing={<Icon name="open-outline" size={18} color="textSecondary" />}
       onPress={() => openWebsite(url)}

@@ -27,10 +27,10 @@ export const calendar: Translations['calendar'] = {
   add: {
     title: 'Afig al calendari',
     appPlans: 'Plans de l’app',
-    appPlansHint: 'En els pròxims plans i en Els meus plans',
+    appPlansHint: 'Entre els teus pròxims plans',
     appPlansOnly: 'Afig només en l’app',
     deviceCalendar: 'Calendari del mòbil',
-    deviceCalendarHint: 'Amb adreça, preu i enllaç',
+    deviceCalendarHint: 'Adreça, preu i enllaç',
     visitPrompt: 'Quan vols anar-hi?',
     day: 'Dia',
     time: 'Hora',

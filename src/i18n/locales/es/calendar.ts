@@ -27,10 +27,10 @@ export const calendar: Translations['calendar'] = {
   add: {
     title: 'Añadir al calendario',
     appPlans: 'Planes de la app',
-    appPlansHint: 'En tus próximos planes y en Mis planes',
+    appPlansHint: 'Entre tus próximos planes',
     appPlansOnly: 'Añadir solo en la app',
     deviceCalendar: 'Calendario del móvil',
-    deviceCalendarHint: 'Con dirección, precio y enlace',
+    deviceCalendarHint: 'Dirección, precio y enlace',
     visitPrompt: '¿Cuándo quieres ir?',
     day: 'Día',
     time: 'Hora',
