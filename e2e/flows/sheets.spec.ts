@@ -31,13 +31,19 @@ test('a sheet opens again after a swipe has closed it', async ({ app }) => {
   await expect(sheet).toBeInViewport();
 });
 
-test('a press on the backdrop closes a sheet', async ({ app, page }) => {
-  const sheet = await openFiltersSheet(app);
+for (const reducedMotion of ['no-preference', 'reduce'] as const) {
+  test(`a press on the backdrop closes a sheet (motion: ${reducedMotion})`, async ({
+    app,
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    const sheet = await openFiltersSheet(app);
 
-  await page.mouse.click(195, 30);
+    await page.mouse.click(195, 30);
 
-  await expect(sheet).toHaveCount(0);
-});
+    await expect(sheet).toHaveCount(0);
+  });
+}
 
 test('a sheet that is closed while it is still opening leaves no backdrop', async ({ app }) => {
   await app.openPath('/');

@@ -14,8 +14,8 @@ const { medium, semiBold, bold, extraBold } = fontFamilies;
 
 export const typography = {
   display: { fontFamily: extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
-  title: { fontFamily: extraBold, fontSize: 23, lineHeight: 29, letterSpacing: -0.45 },
-  subtitle: { fontFamily: extraBold, fontSize: 21, lineHeight: 27, letterSpacing: -0.4 },
+  title: { fontFamily: extraBold, fontSize: 23, lineHeight: 29, letterSpacing: -0.3 },
+  subtitle: { fontFamily: extraBold, fontSize: 21, lineHeight: 27, letterSpacing: -0.25 },
   heading: { fontFamily: bold, fontSize: 17, lineHeight: 23, letterSpacing: -0.2 },
   button: { fontFamily: bold, fontSize: 16, lineHeight: 21 },
   bodyStrong: { fontFamily: bold, fontSize: 15, lineHeight: 20, letterSpacing: -0.1 },

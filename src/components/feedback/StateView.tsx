@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   large: { gap: spacing.lg },
   iconDisc: { borderRadius: radii.pill },
   texts: { width: '100%', maxWidth: 290, gap: 6 },
-  action: { minWidth: 180, maxWidth: '100%', paddingHorizontal: spacing.xl },
+  action: { marginTop: spacing.xs, minWidth: 180, maxWidth: '100%', paddingHorizontal: spacing.xl },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,9 +21,11 @@ interface FiltersSheetProps {
   onClose: () => void;
 }
 
-/** Open while it is mounted, so that each opening starts from the applied filters. */
+/** Mount it for each opening, so that the draft starts from the applied filters. */
 export function FiltersSheet({ onClose }: FiltersSheetProps): ReactElement {
   const { t } = useTranslation();
+  // A link or a reminder can open another screen, which the sheet must not cover.
+  const isFocused = useIsFocused();
   const { draft, planCount, changeDraft, applyDraft } = useFiltersDraft();
 
   function toggleCategory(category: PlanCategory): void {
@@ -45,7 +48,7 @@ export function FiltersSheet({ onClose }: FiltersSheetProps): ReactElement {
 
   return (
     <Sheet
-      isOpen
+      isOpen={isFocused}
       onClose={onClose}
       title={t('filters.title')}
       headerAction={

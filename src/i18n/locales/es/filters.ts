@@ -7,7 +7,7 @@ export const filters: Translations['filters'] = {
   reset: 'Restablecer',
   datePresets: {
     today: 'Hoy',
-    weekend: 'Finde',
+    weekend: 'Fin de semana',
   },
   nearMe: 'Cerca',
   price: 'Precio',

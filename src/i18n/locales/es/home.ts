@@ -1,7 +1,7 @@
 import type { Translations } from '../en';
 
 export const home: Translations['home'] = {
-  title: 'Sal por València',
+  title: 'Salir por València',
   search: {
     placeholder: 'Busca planes, sitios, creadores',
     shortPlaceholder: 'Busca planes o sitios',
@@ -16,7 +16,7 @@ export const home: Translations['home'] = {
       message: 'Prueba otro día o quita algún filtro para ver más planes.',
     },
     weekend: {
-      title: 'Este finde no hay nada así',
+      title: 'Este fin de semana no hay nada así',
       message: 'Prueba otras fechas o quita algún filtro para ver más planes.',
     },
     nearMe: {
