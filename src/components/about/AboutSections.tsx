@@ -70,7 +70,7 @@ export function AboutSections({ isFlat = false }: AboutSectionsProps): ReactElem
           </Container>
         </View>
       ))}
-      <Container style={!isFlat && styles.card}>
+      <Container style={!isFlat && styles.supportCard}>
         <SupportRow />
       </Container>
     </>
@@ -80,7 +80,8 @@ export function AboutSections({ isFlat = false }: AboutSectionsProps): ReactElem
 const styles = StyleSheet.create({
   section: { gap: spacing.sm, marginTop: spacing.sm },
   topics: { gap: spacing.lg },
-  card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  card: { padding: spacing.lg },
+  supportCard: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   topic: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, gap: spacing.xxs },
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { LIMITS } from '@/constants/contract.generated';
-import type { PlanDetailDto, SavedPlanListDto } from '@/store/api/api.generated';
+import type { PlanDetailDto, PlanPinDto, SavedPlanListDto } from '@/store/api/api.generated';
 import { compactPins } from '@/utils/cache/compactPins';
 import { compactSavedPlans } from '@/utils/cache/compactSavedPlans';
 import { getJsonByteCount } from '@/utils/cache/textSize';
@@ -95,7 +95,7 @@ describe('compactPins', () => {
   });
 
   it('fits a sample of 50,000 pins into their partition', () => {
-    const items = createPins(createCityPositions(50_000)).map((pin) => ({
+    const items: PlanPinDto[] = createPins(createCityPositions(50_000)).map((pin) => ({
       ...pin,
       id: randomUUID(),
     }));

@@ -11,7 +11,7 @@ import { createSession } from '@test/factories/session';
 import { FakeApi } from '@test/fakes/FakeApi';
 import { flushPromises, readStoredText, startStore } from '@test/support/testStore';
 
-const { getPlan, listCollections, listPlanPages } = plansApi.endpoints;
+const { deleteCollection, getPlan, listCollections, listPlanPages } = plansApi.endpoints;
 
 function createPage(...titles: string[]): PlanPageDto {
   return { items: titles.map((title) => createPlanSummary({ title })) };
@@ -106,6 +106,21 @@ describe("a member's data", () => {
       expect(await readStoredText()).not.toMatch(new RegExp(`Date nights|${session.user.email}`));
     },
   );
+
+  it('is written after an optimistic update once its request has settled', async () => {
+    const api = createCollectionsApi();
+    const resolveDeletion = api.deferResponse('DELETE /collections/1');
+    const store = await startStore({ api, session: createSession() });
+    void store.dispatch(deleteCollection.initiate({ id: '1' }));
+    store.dispatch(
+      plansApi.util.updateQueryData('listCollections', undefined, () => ({ items: [] })),
+    );
+    expect(await readStoredText()).toContain('Date nights');
+
+    resolveDeletion('');
+
+    expect(await readStoredText()).not.toContain('Date nights');
+  });
 
   it('is not restored for another user, even if it was never erased', async () => {
     const firstStore = await startStore({ api: createCollectionsApi(), session: createSession() });

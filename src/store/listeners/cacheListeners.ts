@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { QueryStatus } from '@reduxjs/toolkit/query';
 
 import { compactResponse, getCachePartition } from '@/store/cache/cachePolicy';
 import { restoreQuery } from '@/store/cache/restoreQuery';
@@ -7,11 +8,17 @@ import { selectCurrentUserId, signedOut } from '@/store/slices/sessionSlice';
 import type { AppListenerApi, AppStartListening, RootState } from '@/store/storeTypes';
 import { getErrorCode } from '@/utils/errors/apiError';
 
+function hasPendingMutation(state: RootState): boolean {
+  return Object.values(state.api.mutations).some(
+    (mutation) => mutation?.status === QueryStatus.pending,
+  );
+}
+
 /** Restores a new query from the disk cache, and writes a query's later changes back to it. */
 async function syncQuery(
   cacheKey: string,
   previousState: RootState,
-  { dispatch, extra: { responseCache }, getState }: AppListenerApi,
+  { condition, dispatch, extra: { responseCache }, getState }: AppListenerApi,
 ): Promise<void> {
   const query = getState().api.queries[cacheKey];
   const previousQuery = previousState.api.queries[cacheKey];
@@ -25,6 +32,12 @@ async function syncQuery(
   if (getErrorCode(query.error) === 'NOT_FOUND') {
     await responseCache.deleteResponse(partition, cacheKey);
   } else if (hasResponse && data !== previousQuery?.data) {
+    const isPatch = query.fulfilledTimeStamp === previousQuery?.fulfilledTimeStamp;
+    if (isPatch && hasPendingMutation(getState())) {
+      // Serializing a long list now would delay the frame that shows the optimistic update.
+      await condition((_action, state) => !hasPendingMutation(state));
+      if (getState().api.queries[cacheKey]?.data !== data) return;
+    }
     const response = compactResponse(endpointName, data, partition.maxBytes);
     await responseCache.writeResponse(partition, cacheKey, response);
   } else if (!previousQuery) {

@@ -1,7 +1,7 @@
 import type { Translations } from '../en';
 
 export const about: Translations['about'] = {
-  title: 'Privacitat i condicions',
+  title: 'Privacitat i normes',
   tagline: 'Plans a València, triats per gent que viu ací.',
   badges: {
     free: 'Gratis',
@@ -10,7 +10,7 @@ export const about: Translations['about'] = {
   },
   sections: {
     privacy: 'Què guardem i per què',
-    terms: 'Condicions per a publicar',
+    terms: 'Normes per a publicar',
     credits: 'Fonts de les dades',
   },
   topics: {
@@ -52,7 +52,7 @@ export const about: Translations['about'] = {
     },
     moderation: {
       title: 'Revisem el que es publica',
-      body: "Cada pla es revisa abans d'aparéixer. Pots denunciar una ressenya o bloquejar qui la va escriure, i retirem el que incomplisca estes condicions.",
+      body: "Cada pla es revisa abans d'aparéixer. Pots denunciar una ressenya o bloquejar qui la va escriure, i retirem el que incomplisca estes normes.",
     },
     cityData: {
       title: 'Carrers i districtes',

@@ -9,7 +9,7 @@ export const account: Translations['account'] = {
       codeMessage: 'Escriu el codi que hem enviat a <bold>{{email}}</bold> i et guardem este pla.',
     },
     collections: {
-      title: "Guarda els plans que t'agraden",
+      title: "Guarda el que t'agrada",
       message:
         'Inicia sessió i crea col·leccions per al cap de setmana, els xiquets o les visites.',
       codeMessage:
@@ -69,7 +69,7 @@ export const account: Translations['account'] = {
     hint: "Sense contrasenya: t'enviem un codi, encara que siga la primera vegada.",
     enterCode: 'Ja tinc un codi',
     submit: 'Envia el codi',
-    terms: "En continuar acceptes <terms>l'avís de privacitat i les condicions</terms>.",
+    terms: "En continuar acceptes <terms>l'avís de privacitat i les normes</terms>.",
   },
   code: {
     title: 'Revisa el teu correu',

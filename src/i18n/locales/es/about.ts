@@ -1,7 +1,7 @@
 import type { Translations } from '../en';
 
 export const about: Translations['about'] = {
-  title: 'Privacidad y condiciones',
+  title: 'Privacidad y normas',
   tagline: 'Planes en València, elegidos por gente que vive aquí.',
   badges: {
     free: 'Gratis',
@@ -10,7 +10,7 @@ export const about: Translations['about'] = {
   },
   sections: {
     privacy: 'Qué guardamos y por qué',
-    terms: 'Condiciones para publicar',
+    terms: 'Normas para publicar',
     credits: 'Fuentes de los datos',
   },
   topics: {
@@ -52,7 +52,7 @@ export const about: Translations['about'] = {
     },
     moderation: {
       title: 'Revisamos lo que se publica',
-      body: 'Cada plan se revisa antes de aparecer. Puedes denunciar una reseña o bloquear a quien la escribió, y retiramos lo que incumpla estas condiciones.',
+      body: 'Cada plan se revisa antes de aparecer. Puedes denunciar una reseña o bloquear a quien la escribió, y retiramos lo que incumpla estas normas.',
     },
     cityData: {
       title: 'Calles y distritos',

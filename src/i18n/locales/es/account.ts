@@ -10,7 +10,7 @@ export const account: Translations['account'] = {
         'Escribe el código que hemos enviado a <bold>{{email}}</bold> y te guardamos este plan.',
     },
     collections: {
-      title: 'Guarda los planes que te gustan',
+      title: 'Guarda lo que te gusta',
       message: 'Inicia sesión y crea colecciones para el finde, los peques o tus próximas visitas.',
       codeMessage:
         'Escribe el código que hemos enviado a <bold>{{email}}</bold> para abrir tus colecciones.',
@@ -70,7 +70,7 @@ export const account: Translations['account'] = {
     hint: 'Sin contraseña: te enviamos un código, aunque sea tu primera vez.',
     enterCode: 'Ya tengo un código',
     submit: 'Enviar código',
-    terms: 'Al continuar aceptas el <terms>aviso de privacidad y las condiciones</terms>.',
+    terms: 'Al continuar aceptas el <terms>aviso de privacidad y las normas</terms>.',
   },
   code: {
     title: 'Revisa tu correo',

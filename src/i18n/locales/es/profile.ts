@@ -18,7 +18,7 @@ export const profile: Translations['profile'] = {
   blocked: 'Personas bloqueadas',
   application: {
     none: {
-      title: 'Crea tus propios planes',
+      title: 'Crea tus planes',
       subtitle: 'Comparte la València que conoces',
     },
     pending: {
