@@ -1,3 +1,4 @@
+import { createSecretKey } from 'node:crypto';
 import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { JwtModule } from '@nestjs/jwt';
@@ -19,7 +20,10 @@ import { SignInService } from './sign-in.service';
     UsersModule,
     JwtModule.registerAsync({
       inject: [Environment],
-      useFactory: (environment: Environment) => ({ secret: environment.JWT_SECRET }),
+      useFactory: (environment: Environment) => ({
+        // Given a string, jsonwebtoken first tries to parse it as a public key on every request.
+        secret: createSecretKey(environment.JWT_SECRET, 'utf8'),
+      }),
     }),
   ],
   controllers: [AuthController],

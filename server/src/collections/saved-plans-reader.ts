@@ -28,6 +28,9 @@ export class SavedPlansReader {
     const cancelledIds = [...plansByOccurrenceId.keys()]
       .filter((id) => id !== null)
       .filter((id) => !listedIds.has(id));
+    if (cancelledIds.length === 0) {
+      return;
+    }
 
     for (const occurrence of await this.planReader.listOccurrenceDetails(cancelledIds)) {
       const plan = plansByOccurrenceId.get(occurrence.id);
