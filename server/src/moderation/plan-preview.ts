@@ -1,6 +1,6 @@
 import type { PhotoDto } from '../media/dto/photo.dto';
-import type { OccurrenceDetailDto, OccurrenceDto } from '../plans/dto/occurrence.dto';
 import type { PlanDetailDto } from '../plans/dto/plan-detail.dto';
+import { findNextOrLastOccurrence } from '../plans/plan-mappers';
 import { getOccurrenceSpan } from '../plans/schedule/occurrence-span';
 import { toOpenMinutes } from '../plans/schedule/open-minutes';
 import { getOpenStatus } from '../plans/schedule/open-status';
@@ -38,7 +38,7 @@ export function toPlanPreview(
     photos,
     coverPhoto: photos.at(0) ?? null,
     occurrences,
-    occurrence: selectCardOccurrence(occurrences, now),
+    occurrence: findNextOrLastOccurrence(occurrences, now),
     openingHours,
     openStatus: openingHours.length > 0 ? getOpenStatus(toOpenMinutes(openingHours), now) : null,
     dayHours: null,
@@ -46,13 +46,4 @@ export function toPlanPreview(
     reviewCount: livePlan?.reviewCount ?? 0,
     isAvailable: true,
   };
-}
-
-function selectCardOccurrence(occurrences: OccurrenceDetailDto[], now: Date): OccurrenceDto | null {
-  const occurrence =
-    occurrences.find(({ effectiveEndsAt }) => new Date(effectiveEndsAt) > now) ??
-    occurrences.at(-1);
-  if (!occurrence) return null;
-  const { id, startsAt, endsAt, effectiveEndsAt } = occurrence;
-  return { id, startsAt, endsAt, effectiveEndsAt };
 }
