@@ -49,7 +49,7 @@ export function CreatorProfile({ creator, isOwnPage }: CreatorProfileProps): Rea
             <SocialLinkButton key={link} link={link} />
           ))}
           {isOwnPage && (
-            <>
+            <View style={styles.buttons}>
               <Button
                 size="small"
                 variant="secondary"
@@ -65,7 +65,7 @@ export function CreatorProfile({ creator, isOwnPage }: CreatorProfileProps): Rea
                 aria-label={t('creator.newPlan')}
                 onPress={() => navigation.navigate('Editor')}
               />
-            </>
+            </View>
           )}
         </View>
       )}
@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   areaFocus: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  buttons: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

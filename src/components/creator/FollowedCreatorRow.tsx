@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 import type { CreatorDto } from '@/store/api/api.generated';
 import { spacing } from '@/theme';
 
@@ -13,6 +14,7 @@ import { FollowButton } from './FollowButton';
 
 export function FollowedCreatorRow({ creator }: { creator: CreatorDto }): ReactElement {
   const navigation = useNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <View style={styles.row}>
@@ -26,7 +28,7 @@ export function FollowedCreatorRow({ creator }: { creator: CreatorDto }): ReactE
           <Text variant="bodyStrong" numberOfLines={2}>
             {creator.displayName}
           </Text>
-          <CreatorCounts creator={creator} />
+          <CreatorCounts creator={creator} hasFollowerCount={!isNarrowWindow} />
         </View>
       </Touchable>
       <FollowButton creator={creator} />

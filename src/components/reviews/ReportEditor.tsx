@@ -30,6 +30,10 @@ export function ReportEditor({ reviewId, onDirtyChange, onSent }: ReportEditorPr
   const [selectedOption, setSelectedOption] = useState<ReasonOption | null>(null);
   const [reportReview, { error, isLoading }] = useReportReviewMutation();
 
+  const isOtherSelected = selectedOption === 'other';
+  // The text field replaces the other options, so that it fits above the keyboard.
+  const visibleOptions = isOtherSelected ? [selectedOption] : REASON_OPTIONS;
+
   async function sendReport(reason: string): Promise<undefined> {
     const { data: report } = await reportReview({ id: reviewId, reportReviewDto: { reason } });
     if (!report) return;
@@ -50,26 +54,26 @@ export function ReportEditor({ reviewId, onDirtyChange, onSent }: ReportEditorPr
   }
 
   function submitReport(): void {
-    if (selectedOption === 'other') otherReasonForm.submitForm();
+    if (isOtherSelected) otherReasonForm.submitForm();
     else if (selectedOption) void sendReport(t(`reviews.report.reasons.${selectedOption}`));
   }
 
   return (
     <>
-      <Text color="textSecondary">{t('reviews.report.message')}</Text>
+      {!isOtherSelected && <Text color="textSecondary">{t('reviews.report.message')}</Text>}
       <View role="radiogroup">
-        {REASON_OPTIONS.map((option) => (
+        {visibleOptions.map((option) => (
           <ListRow
             key={option}
             role="radio"
             aria-checked={option === selectedOption}
             title={t(`reviews.report.reasons.${option}`)}
             trailing={<Checkmark isChecked={option === selectedOption} />}
-            onPress={() => setSelectedOption(option)}
+            onPress={() => setSelectedOption(isOtherSelected ? null : option)}
           />
         ))}
       </View>
-      {selectedOption === 'other' && (
+      {isOtherSelected && (
         <TextField
           label={t('reviews.report.details')}
           value={otherReasonForm.value}

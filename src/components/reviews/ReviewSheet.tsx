@@ -6,6 +6,7 @@ import { FormSheet } from '@/components/forms/FormSheet';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { Text } from '@/components/ui/Text';
+import { useIsShortWindow } from '@/hooks/ui/useIsShortWindow';
 import type { PlanDetailDto } from '@/store/api/api.generated';
 import { useListMyReviewsQuery } from '@/store/api/reviewsApi';
 import { radii } from '@/theme';
@@ -20,6 +21,7 @@ interface ReviewSheetProps {
 /** Waits for the user's reviews, so that one who just signed in edits an existing review. */
 export function ReviewSheet({ plan, onClose }: ReviewSheetProps): ReactElement {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const { currentData: myReviews, error, refetch } = useListMyReviewsQuery();
   const ownReview = myReviews?.items.find((review) => review.planId === plan.id);
 
@@ -27,9 +29,11 @@ export function ReviewSheet({ plan, onClose }: ReviewSheetProps): ReactElement {
     if (myReviews) {
       return (
         <>
-          <Text color="textSecondary" numberOfLines={2}>
-            {plan.title}
-          </Text>
+          {!isShortWindow && (
+            <Text color="textSecondary" numberOfLines={1}>
+              {plan.title}
+            </Text>
+          )}
           <ReviewEditor
             planId={plan.id}
             ownReview={ownReview}

@@ -18,6 +18,8 @@ import { ReportEditor } from './ReportEditor';
 import { ReviewList } from './ReviewList';
 import { ReviewSheet } from './ReviewSheet';
 
+const EN_SPACE = '\u2002';
+
 interface ReviewsSectionProps {
   plan: Pick<PlanDetailDto, 'id' | 'title' | 'creator' | 'ratingAverage' | 'reviewCount'>;
 }
@@ -46,7 +48,8 @@ export function ReviewsSection({ plan }: ReviewsSectionProps): ReactElement {
       t('reviews.title')
     ) : (
       <>
-        <Icon name="star" size={17} />{' '}
+        <Icon name="star" size={17} />
+        {EN_SPACE}
         {t('reviews.summary', {
           rating: formatRating(plan.ratingAverage, language),
           count: plan.reviewCount,
@@ -55,7 +58,8 @@ export function ReviewsSection({ plan }: ReviewsSectionProps): ReactElement {
     );
   const writeButton = !isOwnPlan && (
     <TextButton
-      label={t(planReviews.ownReview ? 'reviews.edit' : 'reviews.write')}
+      label={t(planReviews.ownReview ? 'common.edit' : 'reviews.write')}
+      aria-label={t(planReviews.ownReview ? 'reviews.edit' : 'reviews.write')}
       onPress={reviewSheet.openSheet}
     />
   );

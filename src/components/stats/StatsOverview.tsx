@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import type { StatMetric } from '@/constants/statMetrics';
-import { useToday } from '@/hooks/time/useNow';
+import { useNow } from '@/hooks/time/useNow';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { CreatorStatsDto } from '@/store/api/api.generated';
 import { spacing } from '@/theme';
-import { formatDay } from '@/utils/dates/formatDates';
+import { formatDay, formatRelativeDay } from '@/utils/dates/formatDates';
+import { getMadridDay } from '@/utils/dates/madridTime';
 
 import { ChartBars } from './ChartBars';
 import { MetricTiles } from './MetricTiles';
@@ -17,7 +18,7 @@ import { StatsChart } from './StatsChart';
 export function StatsOverview({ stats }: { stats: CreatorStatsDto }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const today = useToday();
+  const now = useNow();
   const [metric, setMetric] = useState<StatMetric>('views');
   const { totals, days } = stats;
   // Cached statistics can end before today.
@@ -42,7 +43,9 @@ export function StatsOverview({ stats }: { stats: CreatorStatsDto }): ReactEleme
         <View aria-hidden style={styles.axis}>
           {[days[0].day, lastDay].map((day) => (
             <Text key={day} variant="caption" color="textSecondary">
-              {day === today ? t('dates.today') : formatDay(day, 'dayMonth', language)}
+              {day === getMadridDay(now)
+                ? formatRelativeDay(day, now, language)
+                : formatDay(day, 'dayMonth', language)}
             </Text>
           ))}
         </View>

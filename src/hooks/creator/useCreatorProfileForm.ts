@@ -10,6 +10,7 @@ import { showToast } from '@/services/toast';
 import type { CreatorDto } from '@/store/api/api.generated';
 import { useUpdateMyCreatorMutation } from '@/store/api/creatorsApi';
 import { CreatorProfileForm } from '@/utils/forms/creatorForms';
+import { abbreviateLink } from '@/utils/forms/linkRules';
 
 interface CreatorProfileFormState {
   control: Control<CreatorProfileForm>;
@@ -26,7 +27,7 @@ export function useCreatorProfileForm({ bio, socialLinks }: CreatorDto): Creator
   const { control, handleSubmit } = useForm<CreatorProfileForm>({
     resolver: classValidatorResolver(CreatorProfileForm),
     // A response that replaces the cached profile updates only the fields that are not edited.
-    values: { bio, socialLinks },
+    values: { bio, socialLinks: socialLinks.map(abbreviateLink) },
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const { isDirty } = useFormState({ control });

@@ -1,13 +1,22 @@
 import { plainToInstance } from 'class-transformer';
 
 import { CreatorProfileForm } from './creatorForms';
-import { getLinkError, normalizeLink } from './linkRules';
+import { abbreviateLink, getLinkError, normalizeLink } from './linkRules';
 
 describe('normalizeLink', () => {
   it.each(['https://instagram.com/Neus', ' instagram.com/Neus ', 'Https://instagram.com/Neus'])(
     'reads %j as an https link',
     (typedLink) => {
       expect(normalizeLink(typedLink)).toBe('https://instagram.com/Neus');
+    },
+  );
+});
+
+describe('abbreviateLink', () => {
+  it.each(['https://www.example.com/a', 'https://example.com:8443/?next=https://example.org'])(
+    'is reversed by normalizeLink for %s',
+    (link) => {
+      expect(normalizeLink(abbreviateLink(link))).toBe(link);
     },
   );
 });

@@ -18,6 +18,11 @@ export function normalizeLink(typedLink: string): string {
     : `https://${link}`;
 }
 
+/** Drops the scheme that `normalizeLink` restores, so that more of the link fits its field. */
+export function abbreviateLink(link: string): string {
+  return link.replace('https://', '');
+}
+
 /** An empty link has no error, because the list drops it. */
 export function getLinkError(typedLink: string): string | undefined {
   const link = normalizeLink(typedLink);

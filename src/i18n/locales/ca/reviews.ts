@@ -5,7 +5,7 @@ export const reviews: Translations['reviews'] = {
   summary_one: '{{rating}} · {{count, number}} ressenya',
   summary_other: '{{rating}} · {{count, number}} ressenyes',
   write: 'Opina',
-  edit: 'Edita-la',
+  edit: 'Edita la ressenya',
   ownReview: 'La teua ressenya',
   showMore: 'Mostra més ressenyes',
   empty: {
@@ -39,14 +39,14 @@ export const reviews: Translations['reviews'] = {
     open: 'Opcions: {{title}}',
   },
   delete: {
-    action: 'Elimina-la',
+    action: 'Elimina la ressenya',
     title: 'Vols eliminar la teua ressenya?',
     message: "La teua valoració i el text s'esborraran d'este pla.",
     deleted: 'Ressenya eliminada',
   },
   report: {
     title: 'Denuncia la ressenya',
-    description: 'El nostre equip la revisarà',
+    description: 'El nostre equip la revisarà.',
     message: 'Quin problema té? Qui la va escriure no sabrà que has sigut tu.',
     reasons: {
       spam: 'Spam o publicitat',
@@ -60,7 +60,7 @@ export const reviews: Translations['reviews'] = {
   },
   block: {
     blockAuthor: 'Bloqueja {{name}}',
-    description: 'Oculta les seues ressenyes fins que ho desfaces en Perfil',
+    description: 'Oculta totes les seues ressenyes. Pots desfer-ho en Perfil.',
     blocked: 'Has bloquejat {{name}}',
     unblock: 'Desbloqueja',
     unblockAuthor: 'Desbloqueja {{name}}',

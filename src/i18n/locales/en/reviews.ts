@@ -44,8 +44,8 @@ export const reviews = {
   },
   report: {
     title: 'Report review',
-    description: 'Our team will take a look',
-    message: "What's wrong with it? Its author won't know it was you.",
+    description: 'Our team will take a look.',
+    message: "What's wrong with it? The author won't be told who reported it.",
     reasons: {
       spam: 'Spam or advertising',
       offensive: 'Offensive or hateful',
@@ -58,7 +58,7 @@ export const reviews = {
   },
   block: {
     blockAuthor: 'Block {{name}}',
-    description: 'Hides their reviews until you unblock them in Profile',
+    description: 'Hides all their reviews. You can unblock them in Profile.',
     blocked: 'You blocked {{name}}',
     unblock: 'Unblock',
     unblockAuthor: 'Unblock {{name}}',

@@ -46,7 +46,7 @@ export const reviews: Translations['reviews'] = {
   },
   report: {
     title: 'Denunciar reseña',
-    description: 'Nuestro equipo la revisará',
+    description: 'Nuestro equipo la revisará.',
     message: '¿Qué problema tiene? Quien la escribió no sabrá que has sido tú.',
     reasons: {
       spam: 'Spam o publicidad',
@@ -60,7 +60,7 @@ export const reviews: Translations['reviews'] = {
   },
   block: {
     blockAuthor: 'Bloquear a {{name}}',
-    description: 'Oculta sus reseñas hasta que lo deshagas en Perfil',
+    description: 'Oculta todas sus reseñas. Puedes deshacerlo en Perfil.',
     blocked: 'Has bloqueado a {{name}}',
     unblock: 'Desbloquear',
     unblockAuthor: 'Desbloquear a {{name}}',
