@@ -20,7 +20,7 @@ export function SaveIconButton({ plan, variant }: SaveIconButtonProps): ReactEle
     <IconButton
       icon={isSaved ? 'bookmark' : 'bookmark-outline'}
       color={isSaved ? 'primary' : 'text'}
-      variant={variant === 'overlay' ? 'floating' : 'plain'}
+      variant={variant}
       aria-label={t(isSaved ? 'collections.savedPlan' : 'collections.savePlan', {
         title: plan.title,
       })}
