@@ -43,8 +43,8 @@ describe('a server that loses its database', () => {
     expect((await server.api.get('/plans')).status).toBe(200);
   });
 
-  it.each([
-    ['the socket closes', (): void => proxy.startOutage()],
+  it.each<[string, () => void | Promise<void>]>([
+    ['the socket closes', () => proxy.startOutage()],
     ['PostgreSQL terminates the session', terminateBlockedBackend],
   ])('allows a retry when %s during a transaction', async (_cause, dropConnection) => {
     const { headers } = await createUser(deployment.app);

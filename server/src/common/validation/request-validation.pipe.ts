@@ -1,5 +1,4 @@
-import { type ArgumentMetadata, ValidationPipe } from '@nestjs/common';
-import type { ValidationError } from 'class-validator';
+import { type ArgumentMetadata, type ValidationError, ValidationPipe } from '@nestjs/common';
 import { ApiError, createValidationError } from '../errors/api-error';
 import { ErrorCode } from '../errors/error-code';
 import type { FieldErrorDto } from '../errors/error.dto';
