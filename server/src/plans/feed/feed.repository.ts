@@ -14,11 +14,12 @@ import type { FeedTier } from './feed-tiers';
  * holds memory in every connection.
  */
 function isFrequentStatement(filter: PlanFilter, { rowLimit }: TierSlice): boolean {
-  const { area, bounds, tsQuery, creatorId, planIds } = filter;
-  const hasSelectiveFilter = [area, bounds, tsQuery, creatorId, planIds].some(
-    (value) => value !== undefined,
+  const { datePreset, dateWindow, area, bounds, tsQuery, creatorId, planIds } = filter;
+  const dayRange = datePreset ? undefined : dateWindow;
+  const selectiveFilters = [dayRange, area, bounds, tsQuery, creatorId, planIds];
+  return (
+    selectiveFilters.every((value) => value === undefined) && rowLimit === DEFAULT_PAGE_SIZE + 1
   );
-  return !hasSelectiveFilter && rowLimit === DEFAULT_PAGE_SIZE + 1;
 }
 
 @Injectable()

@@ -18,6 +18,14 @@ function joinConditions(conditions: (string | false | undefined)[]): string {
 }
 
 /**
+ * Without a parameter's value, the planner assumes that an array or range operator keeps about 1%
+ * of the rows, and prefers a full scan. For `coalesce` it assumes half, which suits opening hours.
+ */
+function markUnselective(condition: string): string {
+  return `coalesce(${condition}, false)`;
+}
+
+/**
  * The SQL conditions of a filter, shared by the list, the count, the pins and the areas. They
  * refer to the tables `plans` and `occurrences` by name. An instance serves one statement, and
  * collects that statement's parameters in `values`.
@@ -95,13 +103,13 @@ export class PlanFilterSql {
     }
     const weekdays = this.bindValue(dateWindow.venueWeekdays, 'smallint[]');
     const minutes = this.bindValue(formatMultirange(dateWindow.venueMinutes), 'int4multirange');
-    return `plans.open_minutes IS NOT NULL
-      AND (plans.open_weekdays && ${weekdays} OR plans.open_minutes && ${minutes})`;
+    const opensInWindow = `plans.open_weekdays && ${weekdays} OR plans.open_minutes && ${minutes}`;
+    return `plans.open_minutes IS NOT NULL AND ${markUnselective(opensInWindow)}`;
   }
 
   matchOpenVenue(): string {
     const minuteOfWeek = getMinuteOfWeek(this.filter.now.getTime());
-    return `plans.open_minutes @> ${this.bindValue(minuteOfWeek, 'integer')}`;
+    return markUnselective(`plans.open_minutes @> ${this.bindValue(minuteOfWeek, 'integer')}`);
   }
 
   /** The occurrence named `alias` overlaps the date window. */

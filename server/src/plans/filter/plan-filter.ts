@@ -27,6 +27,7 @@ export interface Position {
 /** The filters of a request, parsed and evaluated at the instant `now`. */
 export interface PlanFilter {
   now: Date;
+  datePreset?: DatePreset;
   dateWindow?: DateWindow;
   categories?: PlanCategory[];
   maxPrice?: number;
@@ -116,6 +117,7 @@ function parseBounds(bbox: string): BoundingBoxDto {
 export function parsePlanFilter(query: PlanFilterQueryDto, now: Date): Omit<PlanFilter, 'tsQuery'> {
   return {
     now,
+    datePreset: query.datePreset,
     dateWindow: parseDateWindow(query, now),
     categories: query.category,
     maxPrice: parseMaxPrice(query),
