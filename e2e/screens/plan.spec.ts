@@ -1,3 +1,5 @@
+import { createOccurrence } from '@test/factories/plan';
+
 import { expect, test } from '../support/fixtures';
 import { openModifiedPlan, openSamplePlan, scrollDetailTo } from '../support/planDetail';
 
@@ -43,6 +45,9 @@ test('a plan with long texts, no photo and a cancelled date', async ({ app, page
     title:
       'Gran concert extraordinari de les bandes simfòniques de la Comunitat amb castell de focs i sopar pop',
     venueName: 'Centre Cultural i Societat Musical dels Poblats Marítims',
+    body: 'Les bandes desfilen pel barri i toquen juntes a la plaça fins que es fa de nit. '.repeat(
+      30,
+    ),
     priceMin: 14.99,
     priceMax: 120.5,
     photos: [],
@@ -53,6 +58,18 @@ test('a plan with long texts, no photo and a cancelled date', async ({ app, page
 
   await expect(page.getByText(app.t('plan.detail.dateCancelled'))).toBeVisible();
   await app.captureScreen('plan-long-texts');
+
+  await scrollDetailTo(page.getByText(/^Les bandes desfilen/));
+  await app.captureScreen('plan-long-body');
+});
+
+test('a plan that has ended', async ({ app, page }) => {
+  const occurrence = createOccurrence({ startsAt: '2027-01-09T20:30:00Z' });
+
+  await openModifiedPlan(app, { occurrence, occurrences: [occurrence] });
+
+  await expect(page.getByText(app.t('plan.detail.noUpcomingDates'))).toBeVisible();
+  await app.captureScreen('plan-ended');
 });
 
 test('the states of a detail opened from a card', async ({ app, page }) => {

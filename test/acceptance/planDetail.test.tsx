@@ -189,6 +189,15 @@ describe('dates', () => {
 });
 
 describe('actions', () => {
+  it('expands a long body on Read more', async () => {
+    const plan = await testApi.createPublishedPlan({ body: 'Jazz.'.repeat(1000) });
+    await launchAtPlan(plan);
+
+    await pressButton('Read more');
+
+    expect(screen.getByText(plan.body).props.numberOfLines).toBeUndefined();
+  });
+
   it('shares the selected date', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     await launchAtPlan(await testApi.createPublishedPlan({ occurrences: TWO_SATURDAYS }));

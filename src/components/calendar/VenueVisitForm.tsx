@@ -13,8 +13,8 @@ import type { PlanDetailDto } from '@/store/api/api.generated';
 import { spacing } from '@/theme';
 import { getDefaultVisit, getVisitSpan, validateVisit } from '@/utils/calendar/venueVisit';
 import { formatDay } from '@/utils/dates/formatDates';
-import { getMadridDay, getWeekday } from '@/utils/dates/madridTime';
-import { formatWeekdayHours } from '@/utils/hours/weeklyHours';
+import { getMadridDay } from '@/utils/dates/madridTime';
+import { formatHourRanges, getDayRanges } from '@/utils/hours/weeklyHours';
 
 import { EventSummary } from './EventSummary';
 import { ExportFailureNotice } from './ExportFailureNotice';
@@ -32,9 +32,8 @@ export function VenueVisitForm({ plan, onDone }: VenueVisitFormProps): ReactElem
   const [visit, setVisit] = useState(() => getDefaultVisit(plan, now));
 
   const visitError = validateVisit(visit, now);
-  const weekday = getWeekday(visit.day);
-  const opensOnDay = plan.openingHours.some((row) => row.weekday === weekday);
-  const hoursLabel = formatWeekdayHours(plan.openingHours, weekday, language);
+  const dayRanges = getDayRanges(plan.openingHours, visit.day);
+  const hoursLabel = formatHourRanges(dayRanges, language);
 
   function submitVisit(): void {
     if (!visitError) {
@@ -65,7 +64,7 @@ export function VenueVisitForm({ plan, onDone }: VenueVisitFormProps): ReactElem
       <FieldError message={visitError && t(`calendar.add.${visitError}`)} />
       <Banner
         icon="time-outline"
-        tone={opensOnDay ? 'neutral' : 'caution'}
+        tone={dayRanges.length > 0 ? 'neutral' : 'caution'}
         message={`${formatDay(visit.day, 'weekday', language)} · ${hoursLabel}`}
       />
       {failure ? (

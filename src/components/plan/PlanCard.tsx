@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { useOpenPlan } from '@/hooks/plan/useOpenPlan';
 import { usePlanLabels } from '@/hooks/plan/usePlanLabels';
 import { useCardPhotoSize } from '@/hooks/plan/usePhotoSizes';
+import type { PlanSummaryDto } from '@/store/api/api.generated';
 import { radii, spacing, useStyles, type Theme } from '@/theme';
-import type { PlanCardData } from '@/utils/plans/planCardData';
 
 import { CategoryLabel } from './CategoryLabel';
 import { OpenNowBadge } from './OpenNowBadge';
@@ -17,7 +17,7 @@ import { PlanPhoto } from './PlanPhoto';
 import { RatingLabel } from './RatingLabel';
 
 interface PlanCardProps {
-  plan: PlanCardData;
+  plan: PlanSummaryDto;
   /** Unpublished content can be neither opened nor saved. */
   isPreview?: boolean;
 }

@@ -7,15 +7,14 @@ import { Text } from '@/components/ui/Text';
 import { useOpenPlan } from '@/hooks/plan/useOpenPlan';
 import { useRowPhotoSize } from '@/hooks/plan/usePhotoSizes';
 import { usePlanLabels } from '@/hooks/plan/usePlanLabels';
-import type { OccurrenceDto } from '@/store/api/api.generated';
+import type { OccurrenceDto, PlanSummaryDto } from '@/store/api/api.generated';
 import { radii, spacing } from '@/theme';
-import type { PlanCardData } from '@/utils/plans/planCardData';
 
 import { CategoryLabel } from './CategoryLabel';
 import { PlanPhoto } from './PlanPhoto';
 
 interface PlanRowProps {
-  plan: PlanCardData;
+  plan: PlanSummaryDto;
   /** Replaces plan.occurrence. */
   occurrence?: OccurrenceDto | null;
   scheduleLabel?: string;

@@ -22,7 +22,8 @@ export function usePlanDetail(planId: string, initialOccurrenceId?: string): Pla
   const { currentData: loadedDetail, isFetching, error, refetch } = query;
   const savedDetail = useSavedPlans().entries?.find(({ plan }) => plan.id === planId)?.plan;
   // A detail restored from disk has no fulfilledTimeStamp, and is older than the saved copy.
-  const detail = query.fulfilledTimeStamp ? loadedDetail : (savedDetail ?? loadedDetail);
+  const isFromServer = query.fulfilledTimeStamp !== undefined;
+  const detail = isFromServer ? loadedDetail : (savedDetail ?? loadedDetail);
   const summary = useAppSelector(
     (state) => detail ?? selectCachedPlanSummary(state, planId, initialOccurrenceId),
   );
@@ -33,9 +34,9 @@ export function usePlanDetail(planId: string, initialOccurrenceId?: string): Pla
   const isUnavailable =
     errorCode === 'NOT_FOUND' || errorCode === 'VALIDATION_FAILED' || detail?.isAvailable === false;
 
-  // A public detail omits cancelled occurrences, but a cached one may also predate a new occurrence.
+  // GET /plans/:id omits a cancelled occurrence, whereas the saved copy marks it.
   const initialOccurrence = detail?.occurrences.find(({ id }) => id === initialOccurrenceId);
-  const isOmittedByServer = initialOccurrenceId !== undefined && !isFetching && !error;
+  const isOmittedByServer = initialOccurrenceId !== undefined && isFromServer;
 
   return {
     summary: isUnavailable ? undefined : summary,

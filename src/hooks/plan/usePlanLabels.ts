@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { getAreaName } from '@/constants/areas';
 import { useNow } from '@/hooks/time/useNow';
 import { useLanguage } from '@/i18n/useLanguage';
+import type { PlanSummaryDto } from '@/store/api/api.generated';
 import { formatDistance } from '@/utils/numbers/formatNumbers';
 import { formatScheduleLabel } from '@/utils/plans/formatScheduleLabel';
 import { getOccurrencePhase } from '@/utils/plans/occurrences';
-import type { PlanCardData } from '@/utils/plans/planCardData';
 import { formatPriceLabel } from '@/utils/price/formatPriceLabel';
 
 interface PlanLabels {
@@ -19,7 +19,7 @@ interface PlanLabels {
 }
 
 /** Formats the texts of a plan's card. scheduleLabel replaces the default schedule line. */
-export function usePlanLabels(plan: PlanCardData, scheduleLabel?: string): PlanLabels {
+export function usePlanLabels(plan: PlanSummaryDto, scheduleLabel?: string): PlanLabels {
   const { t } = useTranslation();
   const language = useLanguage();
   const now = useNow();

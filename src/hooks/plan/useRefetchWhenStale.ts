@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useNow } from '@/hooks/time/useNow';
 import { isResponseStale } from '@/utils/plans/isResponseStale';
-import type { PlanSchedule } from '@/utils/plans/planCardData';
+import type { PlanSchedule } from '@/utils/plans/formatScheduleLabel';
 
 interface RefetchableQuery {
   fulfilledTimeStamp?: number;

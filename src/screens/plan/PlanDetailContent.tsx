@@ -74,8 +74,10 @@ export function PlanDetailContent({
               </PlanSections>
             </>
           )}
-          {!detail && error && <QueryErrorState error={error} onRetry={refetch} isCompact />}
-          {!detail && !error && <PlanSectionsSkeleton />}
+          {!detail && error !== undefined && (
+            <QueryErrorState error={error} onRetry={refetch} isCompact />
+          )}
+          {!detail && error === undefined && <PlanSectionsSkeleton />}
         </PlanPanel>
       </Animated.ScrollView>
       <PriceBar summary={summary} detail={detail} occurrence={occurrence} />

@@ -4,7 +4,7 @@ import {
   type DatedEntry,
   type SavedEntry,
 } from '@/utils/collections/savedEntries';
-import { getWeekday } from '@/utils/dates/madridTime';
+import { getDayRanges } from '@/utils/hours/weeklyHours';
 
 import { listMonthDays } from './monthGrid';
 
@@ -38,12 +38,11 @@ export function getSavedDayPlans(entries: SavedEntry[], day: string): PlanSummar
     ({ plan, occurrence }) => ({ ...plan, occurrence }),
   );
 
-  const weekday = getWeekday(day);
   const venues = new Set(
     entries.filter(({ status }) => status === 'venue').map(({ plan }) => plan),
   );
   const openVenues = [...venues].flatMap((venue) => {
-    const ranges = venue.openingHours.filter((row) => row.weekday === weekday);
+    const ranges = getDayRanges(venue.openingHours, day);
     return ranges.length > 0 ? { ...venue, dayHours: { day, ranges } } : [];
   });
 

@@ -4,10 +4,10 @@ import {
   getMadridDay,
   getMadridInstant,
   getMadridTime,
-  getWeekday,
   HOUR_MS,
   isExistingMadridTime,
 } from '@/utils/dates/madridTime';
+import { getDayRanges } from '@/utils/hours/weeklyHours';
 
 import type { EventSpan } from './calendarEvent';
 
@@ -41,12 +41,9 @@ function findFirstOpening(
 ): number | undefined {
   const firstDay = getMadridDay(earliestTime);
   return Array.from({ length: SEARCH_DAY_COUNT }, (_, index) => addDays(firstDay, index))
-    .flatMap((day) => {
-      const weekday = getWeekday(day);
-      return openingHours
-        .filter((row) => row.weekday === weekday)
-        .map(({ opens }) => getMadridInstant(day, opens).getTime());
-    })
+    .flatMap((day) =>
+      getDayRanges(openingHours, day).map(({ opens }) => getMadridInstant(day, opens).getTime()),
+    )
     .sort((first, second) => first - second)
     .find((openingTime) => openingTime >= earliestTime);
 }

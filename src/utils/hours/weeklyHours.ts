@@ -1,10 +1,8 @@
 import { i18n } from '@/i18n/i18n';
 import type { Language } from '@/i18n/language';
-import type { OpeningHoursDto } from '@/store/api/api.generated';
+import type { OpeningHoursDto, TimeRangeDto } from '@/store/api/api.generated';
 import { formatWeekday } from '@/utils/dates/formatDates';
-import { WEEKDAYS_FROM_MONDAY } from '@/utils/dates/madridTime';
-
-type HourRange = Pick<OpeningHoursDto, 'opens' | 'closes'>;
+import { getWeekday, WEEKDAYS_FROM_MONDAY } from '@/utils/dates/madridTime';
 
 export interface WeeklyHoursRow {
   weekdays: number[];
@@ -12,8 +10,14 @@ export interface WeeklyHoursRow {
   hoursLabel: string;
 }
 
+/** Returns the rows that start on day. */
+export function getDayRanges(openingHours: OpeningHoursDto[], day: string): OpeningHoursDto[] {
+  const weekday = getWeekday(day);
+  return openingHours.filter((row) => row.weekday === weekday);
+}
+
 /** "13:00–16:30, 20:00–01:00", "Open all day" or "Closed". */
-export function formatHourRanges(ranges: HourRange[], language: Language): string {
+export function formatHourRanges(ranges: TimeRangeDto[], language: Language): string {
   const t = i18n.getFixedT(language);
   if (ranges.length === 0) {
     return t('plan.hours.closed');

@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n/i18n';
 import type { Language } from '@/i18n/language';
-import type { OccurrenceDto } from '@/store/api/api.generated';
+import type { OccurrenceDto, PlanSummaryDto } from '@/store/api/api.generated';
 import {
   capitalizeLabel,
   formatDateTime,
@@ -14,7 +14,8 @@ import { formatOpenStatus, getCurrentOpenStatus } from '@/utils/hours/openStatus
 import { formatHourRanges } from '@/utils/hours/weeklyHours';
 
 import { getOccurrencePhase, isMultiDayOccurrence } from './occurrences';
-import type { PlanSchedule } from './planCardData';
+
+export type PlanSchedule = Pick<PlanSummaryDto, 'occurrence' | 'openStatus' | 'dayHours'>;
 
 /** The line of a card that says when: "Today · 17:15", "On now", "Open · until 16:30". */
 export function formatScheduleLabel(

@@ -1,6 +1,6 @@
 import { getMadridDay, hasPassed } from '@/utils/dates/madridTime';
 
-import type { PlanSchedule } from './planCardData';
+import type { PlanSchedule } from './formatScheduleLabel';
 
 /**
  * Returns true if time alone has changed the response since fetchedAt: the Madrid day is another,

@@ -6,16 +6,17 @@ import { useNow } from '@/hooks/time/useNow';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { PlanDetailDto } from '@/store/api/api.generated';
 import { capitalizeLabel } from '@/utils/dates/formatDates';
-import { getMadridDay, getWeekday } from '@/utils/dates/madridTime';
+import { getMadridDay } from '@/utils/dates/madridTime';
 import { formatDetailedOpenStatus, getCurrentOpenStatus } from '@/utils/hours/openStatus';
-import { formatWeekdayHours } from '@/utils/hours/weeklyHours';
+import { formatHourRanges, getDayRanges } from '@/utils/hours/weeklyHours';
 
 export function OpenStatusRow({ plan }: { plan: PlanDetailDto }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const now = useNow();
   const openStatus = getCurrentOpenStatus(plan.openStatus, now);
-  const todayHours = formatWeekdayHours(plan.openingHours, getWeekday(getMadridDay(now)), language);
+  const todayRanges = getDayRanges(plan.openingHours, getMadridDay(now));
+  const todayLabel = `${capitalizeLabel(t('dates.today'))} · ${formatHourRanges(todayRanges, language)}`;
 
   return (
     <ListRow
@@ -24,7 +25,8 @@ export function OpenStatusRow({ plan }: { plan: PlanDetailDto }): ReactElement {
       title={
         openStatus ? formatDetailedOpenStatus(openStatus, now, language) : t('plan.hours.title')
       }
-      subtitle={`${capitalizeLabel(t('dates.today'))} · ${todayHours}`}
+      // "Today · Closed" would contradict a venue that is still open from the previous day.
+      subtitle={openStatus && todayRanges.length === 0 ? undefined : todayLabel}
     />
   );
 }

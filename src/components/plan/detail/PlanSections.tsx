@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
 import type { DateSelectionState } from '@/hooks/plan/useDateSelection';
 import type { PlanDetailDto } from '@/store/api/api.generated';
 import { spacing } from '@/theme';
@@ -9,6 +8,7 @@ import { spacing } from '@/theme';
 import { OpenStatusRow } from './OpenStatusRow';
 import { PlaceRow } from './PlaceRow';
 import { PlaceSection } from './PlaceSection';
+import { PlanBody } from './PlanBody';
 import { PlanDates } from './PlanDates';
 import { RecommendationCard } from './RecommendationCard';
 import { WebsiteRow } from './WebsiteRow';
@@ -40,9 +40,7 @@ export function PlanSections({
           {plan.creator && (
             <RecommendationCard plan={plan} creator={plan.creator} isPreview={isPreview} />
           )}
-          <Text selectable color="textSecondary" language={plan.language}>
-            {plan.body}
-          </Text>
+          <PlanBody plan={plan} isInitiallyExpanded={isPreview} />
         </View>
       </View>
       {isVenue && <WeeklyHoursSection plan={plan} />}

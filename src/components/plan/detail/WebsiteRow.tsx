@@ -5,6 +5,8 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { usePlanLinks } from '@/hooks/plan/usePlanLinks';
 
+const HOST_PATTERN = /^https:\/\/(?:www\.)?([^/?#]+)/i;
+
 export function WebsiteRow({ url, isVenue }: { url: string; isVenue: boolean }): ReactElement {
   const { t } = useTranslation();
   const { openWebsite } = usePlanLinks();
@@ -14,7 +16,7 @@ export function WebsiteRow({ url, isVenue }: { url: string; isVenue: boolean }):
       role="link"
       icon="globe-outline"
       title={isVenue ? t('plan.detail.website') : t('plan.detail.tickets')}
-      subtitle={new URL(url).hostname.replace(/^www\./, '')}
+      subtitle={HOST_PATTERN.exec(url)?.[1]}
       trailing={<Icon name="open-outline" size={18} color="textSecondary" />}
       onPress={() => openWebsite(url)}
     />
