@@ -1,5 +1,5 @@
 import { type DynamicModule, Module } from '@nestjs/common';
-import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
+import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
 import { minutes, ThrottlerModule } from '@nestjs/throttler';
 import { LoggerModule } from 'nestjs-pino';
@@ -9,7 +9,7 @@ import { AuthModule } from './auth/auth.module';
 import { CollectionsModule } from './collections/collections.module';
 import { Clock } from './common/clock';
 import { ApiExceptionFilter } from './common/errors/api-exception.filter';
-import { CacheControlInterceptor } from './common/http/cache-control.interceptor';
+import { CacheControlGuard } from './common/http/cache-control.guard';
 import { createLoggerOptions } from './common/http/logger-options';
 import { WriteThrottlerGuard } from './common/http/write-throttler.guard';
 import { RequestValidationPipe } from './common/validation/request-validation.pipe';
@@ -55,7 +55,7 @@ export interface AppDependencies {
   providers: [
     { provide: APP_FILTER, useClass: ApiExceptionFilter },
     { provide: APP_GUARD, useClass: WriteThrottlerGuard },
-    { provide: APP_INTERCEPTOR, useClass: CacheControlInterceptor },
+    { provide: APP_GUARD, useClass: CacheControlGuard },
     { provide: APP_PIPE, useValue: new RequestValidationPipe() },
   ],
 })

@@ -2,11 +2,16 @@ import moment from 'moment-timezone';
 
 export const CITY_TIME_ZONE = 'Europe/Madrid';
 
+/** Its offsets are minutes west of UTC. Using them directly avoids a moment object per call. */
+export const CITY_ZONE = moment.tz.zone(CITY_TIME_ZONE) as moment.MomentZone;
+
+const MILLISECONDS_PER_MINUTE = 60_000;
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Returns the `YYYY-MM-DD` day on which `instant` falls in Madrid. */
 export function getMadridDay(instant: Date): string {
-  return moment.tz(instant, CITY_TIME_ZONE).format('YYYY-MM-DD');
+  const offsetMs = CITY_ZONE.utcOffset(instant.getTime()) * MILLISECONDS_PER_MINUTE;
+  return new Date(instant.getTime() - offsetMs).toISOString().slice(0, 10);
 }
 
 /**
@@ -14,7 +19,8 @@ export function getMadridDay(instant: Date): string {
  * change, a skipped time moves one hour later and a repeated time is its first instance.
  */
 export function getMadridInstant(day: string, time: string = '00:00'): Date {
-  return moment.tz(`${day}T${time}`, CITY_TIME_ZONE).toDate();
+  const wallClockMs = Date.parse(`${day}T${time}Z`);
+  return new Date(wallClockMs + CITY_ZONE.parse(wallClockMs) * MILLISECONDS_PER_MINUTE);
 }
 
 export function addDays(day: string, dayCount: number): string {
