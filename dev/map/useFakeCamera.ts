@@ -5,6 +5,7 @@ import type { Camera } from '@/utils/geo/camera';
 
 import { interpolateCamera } from './cameraMoves';
 
+const FRAME_INTERVAL_MS = 16;
 const CAMERA_DEBOUNCE_MS = 80;
 
 export interface FakeCamera {
@@ -38,15 +39,16 @@ export function useFakeCamera(
     if (!animation) return;
     const { from, to, durationMs } = animation;
     const startedAt = performance.now();
-    let frame = requestAnimationFrame(function drawFrame() {
-      const progress = Math.min((performance.now() - startedAt) / durationMs, 1);
-      setCamera(
-        progress < 1 ? interpolateCamera(from, to, Easing.out(Easing.cubic)(progress)) : to,
-      );
-      if (progress < 1) frame = requestAnimationFrame(drawFrame);
-      else setAnimation(null);
-    });
-    return () => cancelAnimationFrame(frame);
+    const timer = setInterval(() => {
+      const progress = (performance.now() - startedAt) / durationMs;
+      if (progress < 1) {
+        setCamera(interpolateCamera(from, to, Easing.out(Easing.cubic)(progress)));
+      } else {
+        setCamera(to);
+        setAnimation(null);
+      }
+    }, FRAME_INTERVAL_MS);
+    return () => clearInterval(timer);
   }, [animation]);
 
   function updateCamera(update: SetStateAction<Camera>): void {

@@ -46,6 +46,7 @@ export function MapControls({
 const createStyles = ({ shadows }: Theme) =>
   StyleSheet.create({
     controls: {
+      flexShrink: 1,
       gap: spacing.sm,
       marginTop: 'auto',
       marginHorizontal: spacing.screen,
@@ -59,5 +60,5 @@ const createStyles = ({ shadows }: Theme) =>
       pointerEvents: 'box-none',
     },
     listButton: { flexShrink: 1 },
-    card: { ...shadows.floating, borderRadius: radii.card },
+    card: { ...shadows.floating, flexShrink: 1, borderRadius: radii.card },
   });

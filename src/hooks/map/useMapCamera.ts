@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type RefObject, useEffect, useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -37,23 +37,25 @@ export function useMapCamera(
 
   const fittedCamera = fitCamera(focusBounds, viewport, STREET_ZOOM);
   const [camera, setCamera] = useState(fittedCamera);
-  const canAnimate = useRef(false);
+  const [move, setMove] = useState<{ target: Camera; durationMs: number } | null>(null);
+  const [lastFit, setLastFit] = useState({ focusBounds, hasLayout });
 
   function moveCamera(target: Camera): void {
+    // The first layout corrects a camera that was fitted to the window, which must not be seen.
+    const isAnimated = lastFit.hasLayout && !isMotionReduced;
+    setMove({ target, durationMs: isAnimated ? MOVE_DURATION_MS : 0 });
     // The target's markers are mounted before the move, so they are there when it ends.
     setCamera(target);
-    mapRef.current?.moveCamera(
-      target,
-      canAnimate.current && !isMotionReduced ? MOVE_DURATION_MS : 0,
-    );
   }
 
-  const fitFocusBounds = useEffectEvent(() => moveCamera(fittedCamera));
+  if (lastFit.focusBounds !== focusBounds || lastFit.hasLayout !== hasLayout) {
+    setLastFit({ focusBounds, hasLayout });
+    moveCamera(fittedCamera);
+  }
+
   useEffect(() => {
-    fitFocusBounds();
-    // The first layout corrects a camera that was fitted to the window, which must not be seen.
-    canAnimate.current = hasLayout;
-  }, [focusBounds, hasLayout]);
+    if (move) mapRef.current?.moveCamera(move.target, move.durationMs);
+  }, [mapRef, move]);
 
   return { camera, viewport, moveCamera, onCameraChange: setCamera, onLayout };
 }

@@ -8,6 +8,7 @@ import { MapFilterChips } from '@/components/filters/MapFilterChips';
 import { radii, sizes, spacing, type Theme, useStyles } from '@/theme';
 
 import { AreaSelector } from './AreaSelector';
+import { HeaderScrim } from './HeaderScrim';
 
 /** The height of the two rows of controls, below the safe area. */
 export const MAP_HEADER_HEIGHT = spacing.sm + 2 * sizes.touchTarget + spacing.xs;
@@ -23,7 +24,8 @@ export function MapHeader({ hasPins, onAreaSelect }: MapHeaderProps): ReactEleme
   const insets = useSafeAreaInsets();
 
   return (
-    <View style={[styles.header, { marginTop: insets.top }]}>
+    <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
+      <HeaderScrim height={insets.top + MAP_HEADER_HEIGHT + spacing.xs} />
       <View style={styles.selectors}>
         <AreaSelector onAreaSelect={onAreaSelect} />
         <FiltersButton isFloating />
@@ -36,7 +38,7 @@ export function MapHeader({ hasPins, onAreaSelect }: MapHeaderProps): ReactEleme
 
 const createStyles = ({ shadows }: Theme) =>
   StyleSheet.create({
-    header: { gap: spacing.xs, paddingTop: spacing.sm, pointerEvents: 'box-none' },
+    header: { gap: spacing.xs, pointerEvents: 'box-none' },
     selectors: { flexDirection: 'row', gap: spacing.sm, marginHorizontal: spacing.screen },
     banner: { ...shadows.card, marginHorizontal: spacing.screen, borderRadius: radii.input },
   });

@@ -1,5 +1,5 @@
 import { createCityPositions, createPin, createPins } from '@test/factories/pin';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { PLAN_CATEGORIES } from '@/constants/categories';
 import { CITY_CENTER, MAX_ZOOM, MIN_ZOOM } from '@/constants/map';
