@@ -21,6 +21,10 @@ async function scrollToFooter(app: AppDriver, footerText: string): Promise<void>
   }).toPass();
 }
 
+async function pressChip(app: AppDriver, name: string): Promise<void> {
+  await app.page.getByRole('button', { name, exact: true }).click();
+}
+
 async function pickDay(app: AppDriver, fieldLabel: string, day: string): Promise<void> {
   await app.getButton(`${fieldLabel},`).click();
   await app.page.getByTestId('date-picker').fill(day);
@@ -38,10 +42,10 @@ test('home list', async ({ app, page }) => {
   await scrollToFooter(app, app.t('home.endOfList'));
   await app.captureScreen('home-end');
 
-  await page.getByRole('button', { name: app.t('filters.datePresets.today'), exact: true }).click();
+  await pressChip(app, app.t('filters.datePresets.today'));
   await captureLoadedScreen(app, 'home-today');
 
-  await page.getByRole('button', { name: app.t('filters.nearMe'), exact: true }).click();
+  await pressChip(app, app.t('filters.nearMe'));
   await page
     .getByText(/\d\sm$/)
     .first()
@@ -50,6 +54,10 @@ test('home list', async ({ app, page }) => {
 
   await app.setOnline(false);
   await app.captureScreen('home-offline');
+
+  await pressChip(app, app.t('filters.datePresets.weekend'));
+  await page.getByText(app.t('errors.load.offlineMessage')).waitFor();
+  await app.captureScreen('home-offline-uncached');
 });
 
 test('home search', async ({ app, page }) => {
@@ -67,7 +75,7 @@ test('home search', async ({ app, page }) => {
   await app.captureScreen('home-search-too-long');
 
   await page.getByRole('searchbox').clear();
-  await page.getByRole('button', { name: app.t('filters.nearMe'), exact: true }).click();
+  await pressChip(app, app.t('filters.nearMe'));
   await page.getByRole('alert').waitFor();
   await app.captureScreen('home-far-from-city');
 });
@@ -78,7 +86,7 @@ test('home loading and errors', async ({ app, page }) => {
   await app.captureScreen('home-loading');
 
   await app.failRequests(PLANS_PATH);
-  await app.getButton(app.t('filters.datePresets.weekend')).click();
+  await pressChip(app, app.t('filters.datePresets.weekend'));
   await page.getByText(app.t('errors.load.failedTitle')).waitFor();
   await app.captureScreen('home-error');
 
@@ -91,7 +99,7 @@ test('home loading and errors', async ({ app, page }) => {
 
 test('filters', async ({ app, page }) => {
   await app.openPath('/');
-  await page.getByRole('button', { name: app.t('filters.datePresets.today'), exact: true }).click();
+  await pressChip(app, app.t('filters.datePresets.today'));
   await app.getButton(app.t('filters.title')).click();
   await page.getByRole('dialog').getByRole('button', { name: /\d/ }).waitFor();
   await app.captureScreen('filters');

@@ -33,6 +33,8 @@ export function HomeHeader(): ReactElement {
             role="heading"
             variant={isNarrowWindow ? 'subtitle' : 'title'}
             numberOfLines={1}
+            // The title already fills its line, so a font scale would only add height to the header.
+            allowFontScaling={false}
             adjustsFontSizeToFit
           >
             {t('home.title')}

@@ -38,7 +38,7 @@ export function Text({
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   const isNested = use(IsNestedTextContext);
-  const isTitle = variant === 'display' || variant === 'title';
+  const isTitle = variant === 'display' || variant === 'title' || variant === 'subtitle';
   const maxFontScale = isTitle ? maxFontScales.title : maxFontScales.text;
 
   return (

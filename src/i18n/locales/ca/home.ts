@@ -4,7 +4,7 @@ export const home: Translations['home'] = {
   title: 'Eixim per València',
   search: {
     placeholder: 'Busca plans, llocs, creadors',
-    shortPlaceholder: 'Busca plans o llocs',
+    shortPlaceholder: 'Busca plans',
   },
   seeAll: 'Mostra-ho tot',
   seeAllOpenNow: 'Mostra tot el que està obert ara',

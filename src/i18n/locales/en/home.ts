@@ -2,7 +2,7 @@ export const home = {
   title: 'Out in València',
   search: {
     placeholder: 'Search plans, places, creators',
-    shortPlaceholder: 'Search plans, places',
+    shortPlaceholder: 'Search plans',
   },
   seeAll: 'See all',
   seeAllOpenNow: 'See all places open now',

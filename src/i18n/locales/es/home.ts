@@ -4,7 +4,7 @@ export const home: Translations['home'] = {
   title: 'Salir por València',
   search: {
     placeholder: 'Busca planes, sitios, creadores',
-    shortPlaceholder: 'Busca planes o sitios',
+    shortPlaceholder: 'Busca planes',
   },
   seeAll: 'Ver todo',
   seeAllOpenNow: 'Ver todo lo que está abierto ahora',
