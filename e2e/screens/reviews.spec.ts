@@ -21,8 +21,9 @@ test('reading, writing and reporting reviews', async ({ app, page }) => {
   await app.captureScreen('review-menu');
 
   await app.getButton(app.t('reviews.report.title')).click();
-  await page.getByRole('radio', { name: app.t('reviews.report.reasons.other') }).click();
   await app.captureScreen('review-report');
+  await page.getByRole('radio', { name: app.t('reviews.report.reasons.other') }).click();
+  await app.captureScreen('review-report-other');
   await page.mouse.click(10, 10);
 
   await app.getButton(app.t('reviews.write')).click();

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Checkmark } from '@/components/ui/Checkmark';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import { TextField } from '@/components/ui/TextField';
 import { LIMITS } from '@/constants/contract.generated';
 import { useSingleFieldForm } from '@/hooks/forms/useSingleFieldForm';
@@ -31,8 +32,6 @@ export function ReportEditor({ reviewId, onDirtyChange, onSent }: ReportEditorPr
   const [reportReview, { error, isLoading }] = useReportReviewMutation();
 
   const isOtherSelected = selectedOption === 'other';
-  // The text field replaces the other options, so that it fits above the keyboard.
-  const visibleOptions = isOtherSelected ? [selectedOption] : REASON_OPTIONS;
 
   async function sendReport(reason: string): Promise<undefined> {
     const { data: report } = await reportReview({ id: reviewId, reportReviewDto: { reason } });
@@ -60,29 +59,44 @@ export function ReportEditor({ reviewId, onDirtyChange, onSent }: ReportEditorPr
 
   return (
     <>
-      {!isOtherSelected && <Text color="textSecondary">{t('reviews.report.message')}</Text>}
-      <View role="radiogroup">
-        {visibleOptions.map((option) => (
+      {/* The text field replaces the options, so that it fits above the keyboard. */}
+      {isOtherSelected ? (
+        <>
           <ListRow
-            key={option}
-            role="radio"
-            aria-checked={option === selectedOption}
-            title={t(`reviews.report.reasons.${option}`)}
-            trailing={<Checkmark isChecked={option === selectedOption} />}
-            onPress={() => setSelectedOption(isOtherSelected ? null : option)}
+            title={t('reviews.report.reasons.other')}
+            trailing={
+              <TextButton
+                label={t('reviews.report.changeReason')}
+                onPress={() => setSelectedOption(null)}
+              />
+            }
           />
-        ))}
-      </View>
-      {isOtherSelected && (
-        <TextField
-          label={t('reviews.report.details')}
-          value={otherReasonForm.value}
-          error={otherReasonForm.errorMessage}
-          characterLimit={LIMITS.reasonLength}
-          onChangeText={changeOtherReason}
-          autoFocus
-          multiline
-        />
+          <TextField
+            label={t('reviews.report.details')}
+            value={otherReasonForm.value}
+            error={otherReasonForm.errorMessage}
+            characterLimit={LIMITS.reasonLength}
+            onChangeText={changeOtherReason}
+            autoFocus
+            multiline
+          />
+        </>
+      ) : (
+        <>
+          <Text color="textSecondary">{t('reviews.report.message')}</Text>
+          <View role="radiogroup">
+            {REASON_OPTIONS.map((option) => (
+              <ListRow
+                key={option}
+                role="radio"
+                aria-checked={option === selectedOption}
+                title={t(`reviews.report.reasons.${option}`)}
+                trailing={<Checkmark isChecked={option === selectedOption} />}
+                onPress={() => setSelectedOption(option)}
+              />
+            ))}
+          </View>
+        </>
       )}
       {error && (
         <Banner tone="critical" icon="alert-circle-outline" message={getErrorMessage(error, t)} />

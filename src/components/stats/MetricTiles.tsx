@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { STAT_METRICS, type StatMetric } from '@/constants/statMetrics';
+import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 import type { StatCountsDto } from '@/store/api/api.generated';
 import { radii, spacing, type Theme, useStyles } from '@/theme';
 
@@ -18,6 +19,7 @@ interface MetricTilesProps {
 export function MetricTiles({ totals, selectedMetric, onSelect }: MetricTilesProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <View role="radiogroup" style={styles.tiles}>
@@ -30,7 +32,11 @@ export function MetricTiles({ totals, selectedMetric, onSelect }: MetricTilesPro
             aria-checked={isSelected}
             aria-label={t(`creator.stats.counts.${metric}`, { count: totals[metric] })}
             onPress={() => onSelect(metric)}
-            style={[styles.tile, isSelected && styles.selectedTile]}
+            style={[
+              styles.tile,
+              !isNarrowWindow && styles.wideTile,
+              isSelected && styles.selectedTile,
+            ]}
           >
             <Text variant="subtitle" color={isSelected ? 'primary' : 'text'}>
               {t('creator.stats.figure', { value: totals[metric] })}
@@ -51,14 +57,13 @@ export function MetricTiles({ totals, selectedMetric, onSelect }: MetricTilesPro
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
     tile: {
       flexGrow: 1,
-      minWidth: '29%',
-      paddingHorizontal: 10,
-      paddingVertical: spacing.sm,
+      padding: spacing.sm,
       borderRadius: radii.input,
       backgroundColor: colors.surfaceMuted,
     },
+    wideTile: { minWidth: '29%', paddingHorizontal: spacing.md },
     selectedTile: { backgroundColor: colors.primaryTint },
   });

@@ -32,7 +32,7 @@ export function StatsChart({ days, metric }: StatsChartProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles(createStyles);
-  const [chartWidth, setChartWidth] = useState(1);
+  const [chartWidth, setChartWidth] = useState<number | null>(null);
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
   const values = days.map((dayStats) => dayStats[metric]);
   const peakIndex = getPeakIndex(values);
@@ -44,6 +44,7 @@ export function StatsChart({ days, metric }: StatsChartProps): ReactElement {
   }
 
   function selectTouchedDay({ nativeEvent }: GestureResponderEvent): void {
+    if (!chartWidth) return;
     setTouchedIndex(getTouchedBarIndex(nativeEvent.locationX, chartWidth, days.length));
   }
 

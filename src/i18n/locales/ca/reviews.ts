@@ -54,6 +54,7 @@ export const reviews: Translations['reviews'] = {
       offTopic: "No tracta d'este pla",
       other: 'Un altre motiu',
     },
+    changeReason: 'Canvia',
     details: "Conta'ns més",
     submit: 'Envia la denúncia',
     sent: 'Gràcies. La revisarem',

@@ -52,6 +52,7 @@ export const reviews = {
       offTopic: 'Not about this plan',
       other: 'Something else',
     },
+    changeReason: 'Change',
     details: 'Tell us more',
     submit: 'Send report',
     sent: "Thanks. We'll look into it",

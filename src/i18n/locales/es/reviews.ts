@@ -54,6 +54,7 @@ export const reviews: Translations['reviews'] = {
       offTopic: 'No trata de este plan',
       other: 'Otro motivo',
     },
+    changeReason: 'Cambiar',
     details: 'Cuéntanos más',
     submit: 'Enviar denuncia',
     sent: 'Gracias. La revisaremos',
