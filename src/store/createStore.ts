@@ -10,6 +10,7 @@ import { appStarted } from './lifecycleActions';
 import { addCacheListeners } from './listeners/cacheListeners';
 import { addCollectionListeners } from './listeners/collectionListeners';
 import { addCurrentUserListeners } from './listeners/currentUserListeners';
+import { addDraftListeners } from './listeners/draftListeners';
 import { addLanguageListeners } from './listeners/languageListeners';
 import { addLocationListeners } from './listeners/locationListeners';
 import { addNetworkListeners } from './listeners/networkListeners';
@@ -38,6 +39,7 @@ const LISTENER_REGISTRATIONS = [
   addCollectionListeners,
   addReminderListeners,
   addSearchListeners,
+  addDraftListeners,
 ];
 
 export function createAppStore(services: AppServices): AppStore {

@@ -5,6 +5,7 @@ import { persistReducer, type PersistState } from 'redux-persist';
 import { baseApi } from './api/baseApi';
 import { accountPromptSlice } from './slices/accountPromptSlice';
 import { collectionPickerSlice } from './slices/collectionPickerSlice';
+import { DRAFTS_VERSION, draftsSlice } from './slices/draftsSlice';
 import { filtersSlice } from './slices/filtersSlice';
 import { locationSlice } from './slices/locationSlice';
 import { networkSlice } from './slices/networkSlice';
@@ -16,11 +17,11 @@ import { settingsSlice } from './slices/settingsSlice';
 /** Stores a slice under its own key, `persist:<name>`, which no cache version affects. */
 function persistSlice<State>(
   slice: { name: string; reducer: Reducer<State> },
-  excludedFields: (keyof State & string)[] = [],
+  options: { blacklist?: (keyof State & string)[]; version?: number } = {},
 ): Reducer<State & { _persist: PersistState }> {
   return persistReducer(
     // With a timeout, a slow read would rehydrate the initial state and overwrite the stored one.
-    { key: slice.name, storage: AsyncStorage, blacklist: excludedFields, timeout: 0 },
+    { key: slice.name, storage: AsyncStorage, timeout: 0, ...options },
     slice.reducer,
   );
 }
@@ -29,11 +30,12 @@ export const rootReducer = combineReducers({
   [baseApi.reducerPath]: baseApi.reducer,
   accountPrompt: accountPromptSlice.reducer,
   collectionPicker: collectionPickerSlice.reducer,
+  drafts: persistSlice(draftsSlice, { version: DRAFTS_VERSION }),
   filters: filtersSlice.reducer,
   location: locationSlice.reducer,
-  network: persistSlice(networkSlice, ['isOnline', 'isServerReachable']),
+  network: persistSlice(networkSlice, { blacklist: ['isOnline', 'isServerReachable'] }),
   planViews: planViewsSlice.reducer,
   reminders: persistSlice(remindersSlice),
   session: persistSlice(sessionSlice),
-  settings: persistSlice(settingsSlice, ['deviceLanguage']),
+  settings: persistSlice(settingsSlice, { blacklist: ['deviceLanguage'] }),
 });
