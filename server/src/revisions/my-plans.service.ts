@@ -60,6 +60,7 @@ function toMyPlanDto(
     id: state.planId,
     status: getPlanStatus(state.liveStatus, revision?.status ?? null),
     isLive,
+    isArchived: state.liveStatus === 'archived',
     revisionId: revision?.id ?? null,
     rejectReason: revision?.rejectReason ?? null,
     archiveReason: state.archiveReason,

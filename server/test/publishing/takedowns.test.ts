@@ -59,6 +59,7 @@ describe.each([
     expect(await fixture.getMyPlan(id)).toMatchObject({
       status: 'archived',
       isLive: false,
+      isArchived: true,
       title: 'Edited',
     });
   });

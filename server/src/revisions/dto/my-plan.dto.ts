@@ -28,6 +28,9 @@ export class MyPlanDto {
   @ApiProperty({ type: Boolean, description: 'A version is public; status may be that of an edit' })
   isLive!: boolean;
 
+  @ApiProperty({ type: Boolean, description: 'Taken down; status may be that of a resubmission' })
+  isArchived!: boolean;
+
   @ApiProperty({ type: String, format: 'uuid', nullable: true })
   revisionId!: string | null;
 
