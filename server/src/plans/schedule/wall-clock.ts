@@ -1,5 +1,4 @@
-import moment from 'moment-timezone';
-import { CITY_TIME_ZONE } from '../../common/madrid-time';
+import { CITY_ZONE } from '../../common/madrid-time';
 
 export const MILLISECONDS_PER_MINUTE = 60_000;
 export const MINUTES_PER_DAY = 24 * 60;
@@ -9,8 +8,6 @@ export const MINUTES_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY;
 /** 1 January 1970 was a Thursday. */
 const EPOCH_MINUTE_OF_WEEK = 3 * MINUTES_PER_DAY;
 
-const cityZone = moment.tz.zone(CITY_TIME_ZONE) as moment.MomentZone;
-
 export function truncateToMinute(instant: Date): Date {
   return new Date(instant.getTime() - (instant.getTime() % MILLISECONDS_PER_MINUTE));
 }
@@ -18,14 +15,14 @@ export function truncateToMinute(instant: Date): Date {
 /** Returns the wall-clock minutes since Monday 00:00 in Europe/Madrid. */
 export function getMinuteOfWeek(timestamp: number): number {
   const wallClockMinutes = Math.floor(
-    timestamp / MILLISECONDS_PER_MINUTE - cityZone.utcOffset(timestamp),
+    timestamp / MILLISECONDS_PER_MINUTE - CITY_ZONE.utcOffset(timestamp),
   );
   return (wallClockMinutes + EPOCH_MINUTE_OF_WEEK) % MINUTES_PER_WEEK;
 }
 
 /** Returns the timestamp of the first daylight saving transition after `timestamp`. */
 export function getNextClockChange(timestamp: number): number {
-  return cityZone.untils.find((until) => until > timestamp) ?? Infinity;
+  return CITY_ZONE.untils.find((until) => until > timestamp) ?? Infinity;
 }
 
 /** Converts `HH:mm` to minutes since midnight. */
