@@ -43,6 +43,7 @@ export const {
   useDiscardMyPlanRevisionMutation,
   useGeocodeAddressQuery,
   useGetMyPlanQuery,
+  useLazyGetMyPlanQuery,
   useListMyPlansQuery,
   useSaveMyPlanMutation,
   useSubmitMyPlanMutation,

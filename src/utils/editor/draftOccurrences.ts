@@ -11,17 +11,17 @@ export function hasEnded(occurrence: OccurrenceInputDto, now: Date): boolean {
   return hasPassed(getEffectiveEnd(occurrence), now);
 }
 
-/** An occurrence that the server has not numbered is identified by its start, which is unique. */
+/** An occurrence without an `id` is identified by its start, which is unique. */
 export function getOccurrenceKey({ id, startsAt }: OccurrenceInputDto): string {
   return id ?? startsAt;
 }
 
-export function omitOccurrence(
+export function omitOccurrences(
   occurrences: OccurrenceInputDto[],
-  omittedOccurrence: OccurrenceInputDto,
+  omittedOccurrences: OccurrenceInputDto[],
 ): OccurrenceInputDto[] {
-  const omittedKey = getOccurrenceKey(omittedOccurrence);
-  return occurrences.filter((occurrence) => getOccurrenceKey(occurrence) !== omittedKey);
+  const omittedKeys = new Set(omittedOccurrences.map(getOccurrenceKey));
+  return occurrences.filter((occurrence) => !omittedKeys.has(getOccurrenceKey(occurrence)));
 }
 
 /** Returns both lists in order of start, without the additions whose start is already taken. */

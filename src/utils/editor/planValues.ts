@@ -52,3 +52,8 @@ export function toDraftDto(values: PlanForm): Required<SavePlanDraftDto> {
     openingHours: values.scheduleType === 'openingHours' ? values.openingHours : [],
   };
 }
+
+/** A null `baseUpdatedAt` stands for a plan that the server did not have yet. */
+export function isUpdatedSince({ updatedAt }: MyPlanDto, baseUpdatedAt: string | null): boolean {
+  return baseUpdatedAt === null || Date.parse(updatedAt) > Date.parse(baseUpdatedAt);
+}

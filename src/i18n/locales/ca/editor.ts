@@ -7,6 +7,7 @@ export const editor: Translations['editor'] = {
   saving: 'Guardant…',
   next: 'Següent',
   submit: 'Envia a revisió',
+  unchanged: 'Sense canvis',
   stepCount: 'Pas {{number}} de {{total}}',
   steps: {
     basics: { title: 'Quin és el pla?', next: 'Següent: lloc i preu' },
@@ -121,8 +122,8 @@ export const editor: Translations['editor'] = {
     required: "Indica l'horari d'almenys un dia.",
   },
   preview: {
-    views: { card: 'Targeta', detail: 'Pàgina completa' },
-    cardHint: 'Així el veurà la gent a Inici.',
+    card: 'A Inici',
+    detail: 'En la seua pàgina',
     incompleteTitle: 'Ja quasi està',
     incompleteMessage: 'Completa açò per a enviar el pla.',
   },

@@ -5,6 +5,7 @@ export const editor = {
   saving: 'Saving…',
   next: 'Next',
   submit: 'Submit for review',
+  unchanged: 'No changes yet',
   stepCount: 'Step {{number}} of {{total}}',
   steps: {
     basics: { title: "What's the plan?", next: 'Next: place and price' },
@@ -120,8 +121,8 @@ export const editor = {
     required: 'Set the hours of at least one day.',
   },
   preview: {
-    views: { card: 'Card', detail: 'Full page' },
-    cardHint: 'This is how people will see it on Home.',
+    card: 'On Home',
+    detail: 'On its own page',
     incompleteTitle: 'Almost there',
     incompleteMessage: 'Finish these to submit your plan.',
   },

@@ -7,6 +7,7 @@ export const editor: Translations['editor'] = {
   saving: 'Guardando…',
   next: 'Siguiente',
   submit: 'Enviar a revisión',
+  unchanged: 'Sin cambios',
   stepCount: 'Paso {{number}} de {{total}}',
   steps: {
     basics: { title: '¿Cuál es el plan?', next: 'Siguiente: lugar y precio' },
@@ -122,8 +123,8 @@ export const editor: Translations['editor'] = {
     required: 'Indica el horario de al menos un día.',
   },
   preview: {
-    views: { card: 'Tarjeta', detail: 'Página completa' },
-    cardHint: 'Así lo verá la gente en Inicio.',
+    card: 'En Inicio',
+    detail: 'En su página',
     incompleteTitle: 'Ya casi está',
     incompleteMessage: 'Completa esto para enviar tu plan.',
   },
