@@ -1207,6 +1207,8 @@ export type MyPlanDto = {
   status: PlanStatus;
   /** A version is public; status may be that of an edit */
   isLive: boolean;
+  /** Taken down; status may be that of a resubmission */
+  isArchived: boolean;
   revisionId: string | null;
   rejectReason: string | null;
   /** Set if a reviewer archived the plan */
