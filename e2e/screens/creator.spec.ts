@@ -18,7 +18,9 @@ test("a creator's own page, statistics and profile form", async ({ app, page }) 
 
   await app.getButton(app.t('creator.edit.title')).click();
   await app.getButton(app.t('creator.links.add')).click();
-  await page.keyboard.type('@neusalmar');
+  await page.keyboard.type('@neusalhorta');
+  await app.getButton(app.t('creator.links.add')).click();
+  await page.keyboard.type('my blog');
   await app.getButton(app.t('creator.edit.submit')).click();
   await page.getByText(app.t('creator.links.incomplete')).scrollIntoViewIfNeeded();
   await app.captureScreen('creator-edit');

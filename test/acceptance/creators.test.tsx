@@ -112,12 +112,20 @@ describe("a creator's own page", () => {
 
   it('keeps an invalid link in its field, with the reason', async () => {
     await pressButton('Edit your page');
-    await enterText('Link 1', '@neusalmar');
+    await enterText('Link 1', 'neusalmar');
 
     await pressButton('Save changes');
 
     expect(await screen.findByText(/^Enter the whole link/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Link 1')).toHaveDisplayValue('@neusalmar');
+    expect(screen.getByLabelText('Link 1')).toHaveDisplayValue('neusalmar');
+  });
+
+  it('names the profile that a typed handle will open', async () => {
+    await pressButton('Edit your page');
+
+    await enterText('Link 1', '@neusalmar');
+
+    expect(await screen.findByText(/^Opens instagram\.com\/neusalmar\./)).toBeOnTheScreen();
   });
 
   it('asks before leaving the form with unsaved text', async () => {

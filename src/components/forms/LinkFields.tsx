@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import { LIMITS } from '@/constants/contract.generated';
 import { spacing } from '@/theme';
-import { getLinkError } from '@/utils/forms/linkRules';
+import { abbreviateLink, expandHandle, getLinkError } from '@/utils/forms/linkRules';
 
 interface LinkFieldsProps {
   links: string[];
@@ -21,6 +21,11 @@ export function LinkFields({ links, onChange, isInvalid }: LinkFieldsProps): Rea
   const { t } = useTranslation();
   const [hasAddedField, setHasAddedField] = useState(false);
   const visibleLinks = links.length > 0 ? links : [''];
+
+  function getHandleHint(text: string): string | undefined {
+    const link = expandHandle(text);
+    return link && t('creator.links.handleHint', { link: abbreviateLink(link) });
+  }
 
   function changeLink(changedIndex: number, text: string): void {
     onChange(visibleLinks.map((link, index) => (index === changedIndex ? text : link)));
@@ -43,7 +48,8 @@ export function LinkFields({ links, onChange, isInvalid }: LinkFieldsProps): Rea
           label={t('creator.links.label', { position: index + 1 })}
           placeholder={t('creator.links.placeholder')}
           value={link}
-          error={isInvalid ? getLinkError(link) : undefined}
+          hint={getHandleHint(link)}
+          error={isInvalid ? getLinkError(expandHandle(link) ?? link) : undefined}
           onChangeText={(text) => changeLink(index, text)}
           autoFocus={hasAddedField}
           autoCapitalize="none"

@@ -46,6 +46,12 @@ describe('getLinkError', () => {
 });
 
 describe('LinkListRule', () => {
+  it('reads a handle as an Instagram profile', () => {
+    const form = plainToInstance(CreatorProfileForm, { socialLinks: [' @neus.almar '] });
+
+    expect(form.socialLinks).toEqual(['https://instagram.com/neus.almar']);
+  });
+
   it('drops empty and repeated links', () => {
     const socialLinks = ['example.com', ' ', 'https://example.com'];
 

@@ -8,6 +8,7 @@ import { formatFieldError } from '@/utils/errors/errorMessages';
 import { FieldRule } from './fieldRules';
 
 const SCHEME_PATTERN = /^[a-z]+:/i;
+const HANDLE_PATTERN = /^@([\w.]+)$/;
 
 /** Adds the scheme that people leave out, and lower-cases one that the keyboard capitalized. */
 export function normalizeLink(typedLink: string): string {
@@ -34,11 +35,18 @@ export function getLinkError(typedLink: string): string | undefined {
   return isURL(link, { disallow_auth: true }) ? undefined : i18n.t('creator.links.incomplete');
 }
 
-function normalizeLinks(typedLinks: string[]): string[] {
-  return [...new Set(typedLinks.map(normalizeLink))].filter((link) => link !== '');
+/** Reads `@name` as an Instagram profile. Returns undefined for any other text. */
+export function expandHandle(text: string): string | undefined {
+  const handle = HANDLE_PATTERN.exec(text.trim())?.[1];
+  return handle && `https://instagram.com/${handle}`;
 }
 
-/** Normalizes a list of links, drops empty and repeated ones, and validates the rest. */
+function normalizeLinks(typedLinks: string[]): string[] {
+  const links = typedLinks.map((typedLink) => expandHandle(typedLink) ?? normalizeLink(typedLink));
+  return [...new Set(links)].filter((link) => link !== '');
+}
+
+/** Normalizes links and handles, drops empty and repeated ones, and validates the rest. */
 export function LinkListRule(): PropertyDecorator {
   return (target, propertyKey) => {
     Transform(({ value }) => normalizeLinks(value))(target, propertyKey);
