@@ -45,6 +45,17 @@ test('My plans with nothing saved', async ({ app, page }) => {
   await app.captureScreen('calendar-my-plans-empty');
 });
 
+test('a month that failed to load, on a day without plans', async ({ app, page }) => {
+  await app.failRequests(/^\/plans\/calendar/);
+  await page.route(/\/plans\?/, (route) => route.fulfill({ json: { items: [] } }));
+  await app.openPath('/calendar');
+
+  await scrollToCenter(app.getButton(app.t('calendar.empty.all.action')));
+
+  await expect(page.getByText(app.t('calendar.monthFailed'))).toBeVisible();
+  await app.captureScreen('calendar-month-error');
+});
+
 test('the error and loading states of the calendar', async ({ app }) => {
   await app.failRequests(/^\/plans/);
   await app.openPath('/calendar');

@@ -104,6 +104,22 @@ describe('All', () => {
     expect(await screen.findByRole('radio', { name: /20 February/ })).toBeChecked();
   });
 
+  it("shows a nightly plan at that day's time, not at the end of the night before", async () => {
+    await testApi.createPublishedPlan({
+      title: 'Late jazz',
+      occurrences: [
+        { startsAt: '2027-02-12T21:30:00Z', endsAt: '2027-02-12T23:30:00Z' },
+        { startsAt: '2027-02-13T22:00:00Z', endsAt: '2027-02-14T00:00:00Z' },
+      ],
+    });
+    await launchApp();
+    await openTab('Calendar');
+
+    await pressButton(/^Saturday 13 February/);
+
+    expect(await screen.findByText('23:00–01:00')).toBeOnTheScreen();
+  });
+
   it('requests each month once, one month ahead', async () => {
     const phone = createPhone();
     const requests = recordRequests(phone);

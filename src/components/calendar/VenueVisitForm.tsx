@@ -33,7 +33,6 @@ export function VenueVisitForm({ plan, onDone }: VenueVisitFormProps): ReactElem
 
   const visitError = validateVisit(visit, now);
   const dayRanges = getDayRanges(plan.openingHours, visit.day);
-  const hoursLabel = formatHourRanges(dayRanges, language);
 
   function submitVisit(): void {
     if (!visitError) {
@@ -65,7 +64,8 @@ export function VenueVisitForm({ plan, onDone }: VenueVisitFormProps): ReactElem
       <Banner
         icon="time-outline"
         tone={dayRanges.length > 0 ? 'neutral' : 'caution'}
-        message={`${formatDay(visit.day, 'weekday', language)} · ${hoursLabel}`}
+        title={formatDay(visit.day, 'weekday', language)}
+        message={formatHourRanges(dayRanges, language)}
       />
       {failure ? (
         <ExportFailureNotice

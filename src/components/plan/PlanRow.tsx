@@ -76,18 +76,16 @@ export const PlanRow = memo(function PlanRow({
               {plan.title}
             </Text>
             <View style={styles.footer}>
-              <View style={styles.byline}>
-                <CategoryLabel category={plan.category} />
-                <Text
-                  variant="caption"
-                  color="textSecondary"
-                  numberOfLines={1}
-                  style={styles.shrinkableText}
-                >
-                  {subtitle ?? plan.creator?.displayName}
-                </Text>
-              </View>
-              <Text variant="bodyStrong" weight="extraBold">
+              <CategoryLabel category={plan.category} />
+              <Text
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.shrinkableText}
+              >
+                {subtitle ?? plan.creator?.displayName}
+              </Text>
+              <Text variant="bodyStrong" weight="extraBold" style={styles.price}>
                 {labels.price}
               </Text>
             </View>
@@ -118,7 +116,7 @@ const styles = StyleSheet.create({
   actionClearance: { marginRight: spacing.xl },
   shrinkableText: { flexShrink: 1 },
   struckThrough: { textDecorationLine: 'line-through' },
-  footer: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  byline: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  price: { marginLeft: 'auto' },
   action: { position: 'absolute', top: -2, right: 0 },
 });

@@ -7,7 +7,7 @@ import { maxFontScales, spacing } from '@/theme';
 
 import { DateTile } from './DateTile';
 
-const TILE_WIDTH = 84;
+const TILE_WIDTH = 80;
 const TIME_RANGE_TILE_WIDTH = 98;
 const TILE_GAP = spacing.sm;
 

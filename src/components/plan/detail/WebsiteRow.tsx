@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { usePlanLinks } from '@/hooks/plan/usePlanLinks';
-
-const HOST_PATTERN = /^https:\/\/(?:www\.)?([^/?#]+)/i;
+import { describeSocialLink } from '@/utils/links/socialLinks';
 
 export function WebsiteRow({ url, isVenue }: { url: string; isVenue: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +15,7 @@ export function WebsiteRow({ url, isVenue }: { url: string; isVenue: boolean }):
       role="link"
       icon="globe-outline"
       title={isVenue ? t('plan.detail.website') : t('plan.detail.tickets')}
-      subtitle={HOST_PATTERN.exec(url)?.[1]}
+      subtitle={describeSocialLink(url).host}
       trailing={<Icon name="open-outline" size={18} color="textSecondary" />}
       onPress={() => openWebsite(url)}
     />
