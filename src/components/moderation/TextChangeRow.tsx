@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { type Theme, useStyles } from '@/theme';
+import { diffText } from '@/utils/moderation/diffText';
+import { CHANGE_SIDES, type TextChange } from '@/utils/moderation/planChange';
+
+/** The whole text, with removed words struck through and added words underlined. */
+export function TextChangeRow(change: TextChange): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const sideLabels = CHANGE_SIDES.map((side) => `${t(`moderation.diff.${side}`)}: ${change[side]}`);
+
+  return (
+    <>
+      <Text variant="label" color="textSecondary">
+        {change.label}
+      </Text>
+      <Text aria-label={sideLabels.join(' ')}>
+        {diffText(change.before, change.after).map(({ kind, text }, index) => (
+          <Text key={index} style={kind !== 'unchanged' && styles[kind]}>
+            {text}
+          </Text>
+        ))}
+      </Text>
+    </>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    added: {
+      color: colors.positive,
+      backgroundColor: colors.positiveTint,
+      textDecorationLine: 'underline',
+    },
+    removed: {
+      color: colors.critical,
+      backgroundColor: colors.criticalTint,
+      textDecorationLine: 'line-through',
+    },
+  });

@@ -1,0 +1,62 @@
+import { classValidatorResolver } from '@hookform/resolvers/class-validator';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type Control, useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirmDiscard } from '@/hooks/forms/useConfirmDiscard';
+import { showErrorToast } from '@/services/errorToast';
+import { useCreateApplicationMutation } from '@/store/api/applicationsApi';
+import { getFieldErrorMessage } from '@/utils/errors/errorMessages';
+import { abbreviateLink } from '@/utils/forms/linkRules';
+import { ApplicationForm } from '@/utils/forms/moderationForms';
+
+const TEXT_FIELDS = ['name', 'areaFocus', 'pitch'] as const;
+export type ApplicationTextField = (typeof TEXT_FIELDS)[number];
+
+interface ApplicationFormState {
+  control: Control<ApplicationForm>;
+  isSubmitting: boolean;
+  /** An invalid text field takes the focus. If only links are invalid, `onInvalidLinks` is called. */
+  submitForm: (onInvalidLinks: () => void) => Promise<void>;
+}
+
+/** Asks before the user leaves the screen with unsent input. */
+export function useApplicationForm({
+  name = '',
+  areaFocus = '',
+  pitch = '',
+  links = [],
+}: Partial<ApplicationForm>): ApplicationFormState {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const [createApplication] = useCreateApplicationMutation();
+  const { control, handleSubmit, setError } = useForm<ApplicationForm>({
+    resolver: classValidatorResolver(ApplicationForm),
+    defaultValues: { name, areaFocus, pitch, links: links.map(abbreviateLink) },
+  });
+  const { isDirty, isSubmitting } = useFormState({ control });
+
+  usePreventRemove(isDirty, ({ data }) => {
+    void confirmDiscard(() => navigation.dispatch(data.action));
+  });
+
+  async function sendApplication(values: ApplicationForm): Promise<void> {
+    const { error } = await createApplication({ createApplicationDto: { ...values } });
+    if (!error) return;
+
+    showErrorToast(error);
+    for (const field of TEXT_FIELDS) {
+      const message = getFieldErrorMessage(error, field, t);
+      if (message) setError(field, { message });
+    }
+  }
+
+  function submitForm(onInvalidLinks: () => void): Promise<void> {
+    return handleSubmit(sendApplication, (errors) => {
+      if (!TEXT_FIELDS.some((field) => errors[field])) onInvalidLinks();
+    })();
+  }
+
+  return { control, isSubmitting, submitForm };
+}
