@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import type { UserRole } from '@/store/api/api.generated';
+import type { ApplicationDto, UserRole } from '@/store/api/api.generated';
 import { darkTheme } from '@/theme';
 import { createSignedInPhone, launchApp, setUpServer, testApi } from '@test/support/acceptance';
 import { returnToForeground } from '@test/support/appState';
@@ -109,6 +109,30 @@ describe('entries', () => {
     await screen.findByText('Sign out');
 
     expect(ROLE_ENTRIES.filter((entry) => screen.queryByText(entry))).toEqual(expectedEntries);
+  });
+
+  it("shows a creator's entries once their application is approved", async () => {
+    const { session } = await openProfile();
+    await screen.findByText('Become a creator');
+    await openTab('Home');
+    const body = {
+      name: 'Neus',
+      links: ['https://example.com/neus'],
+      pitch: 'Boat trips',
+      areaFocus: 'El Palmar',
+    };
+    const { id } = await testApi.sendRequest<ApplicationDto>('POST', '/applications', {
+      body,
+      session,
+    });
+    const reviewer = await testApi.createSession({ role: 'reviewer' });
+    await testApi.sendRequest('POST', `/review-queue/applications/${id}/approve`, {
+      session: reviewer,
+    });
+
+    await openTab('Profile');
+
+    expect(await screen.findByText('Manage plans')).toBeOnTheScreen();
   });
 });
 

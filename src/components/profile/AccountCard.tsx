@@ -7,6 +7,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 import type { UserDto } from '@/store/api/api.generated';
 import { radii, spacing, useStyles, type Theme } from '@/theme';
 
@@ -19,6 +20,7 @@ interface AccountCardProps {
 export function AccountCard({ user: { displayName, email } }: AccountCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isNarrowWindow = useIsNarrowWindow();
   const [isEditingName, setIsEditingName] = useState(false);
 
   return (
@@ -34,7 +36,7 @@ export function AccountCard({ user: { displayName, email } }: AccountCardProps):
         <View style={styles.texts}>
           <Text variant="heading">{displayName ?? t('profile.addName')}</Text>
           <Text
-            variant="label"
+            variant={isNarrowWindow ? 'caption' : 'label'}
             weight="medium"
             color="textSecondary"
             numberOfLines={1}

@@ -21,11 +21,13 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useRefreshAccountOnFocus } from '@/hooks/profile/useRefreshAccountOnFocus';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
+  useRefreshAccountOnFocus();
 
   return (
     // The key resets the scroll position when the account changes.

@@ -44,11 +44,11 @@ export const profile: Translations['profile'] = {
   },
   deleteAccount: {
     label: 'Elimina el compte',
-    title: 'Vols eliminar el compte?',
+    title: 'Eliminar el compte?',
     message:
       "S'esborraran el teu correu, el nom, les col·leccions, els recordatoris, les ressenyes, les sol·licituds i a qui seguixes. No es pot desfer.",
     creatorMessage:
-      "També s'esborraran la teua pàgina, els esborranys i les fotos, i es retiraran els teus plans publicats.",
+      'També perdràs la teua pàgina, els esborranys i les fotos, i es retiraran els teus plans.',
     confirm: 'Elimina per sempre',
     success: "El teu compte s'ha eliminat",
   },
