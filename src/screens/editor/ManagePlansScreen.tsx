@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PostcardIllustration } from '@/components/account/PostcardIllustration';
+import { CreatorsOnlyState } from '@/components/creator/CreatorsOnlyState';
 import { QueryErrorState } from '@/components/feedback/QueryErrorState';
 import { StateView } from '@/components/feedback/StateView';
 import { CardList } from '@/components/lists/CardList';
@@ -58,15 +59,7 @@ export function ManagePlansScreen({ navigation }: RootScreenProps<'ManagePlans'>
   if (!isCreator) {
     return (
       <Screen header={header} isScrollable>
-        <StateView
-          icon="lock-closed-outline"
-          title={t('creator.edit.creatorsOnlyTitle')}
-          message={t('managePlans.creatorsOnly')}
-          action={{
-            label: t('creator.edit.apply'),
-            onPress: () => navigation.replace('Application'),
-          }}
-        />
+        <CreatorsOnlyState message={t('managePlans.creatorsOnly')} />
       </Screen>
     );
   }
