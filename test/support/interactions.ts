@@ -17,3 +17,9 @@ export function openTab(name: string): Promise<void> {
 export async function enterText(label: string | RegExp, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+/** Sets a date field to `YYYY-MM-DD`, or a time field to `HH:mm`. */
+export async function pickValue(fieldName: RegExp, value: string): Promise<void> {
+  await pressButton(fieldName);
+  fireEvent.changeText(screen.getByTestId('date-picker'), value);
+}

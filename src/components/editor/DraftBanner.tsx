@@ -23,7 +23,7 @@ export function DraftBanner({ source, onReset }: DraftBannerProps): ReactElement
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isOnline = useAppSelector(selectIsOnline);
-  const unsavedPlan = useAppSelector(selectLocalDrafts).find((draft) => !draft.baseUpdatedAt);
+  const latestDraft = useAppSelector(selectLocalDrafts).at(0);
   const [initialDraft] = useState(localDraft);
 
   if (serverPlan && localDraft) {
@@ -50,16 +50,16 @@ export function DraftBanner({ source, onReset }: DraftBannerProps): ReactElement
     }
   }
 
-  if (!serverPlan && !localDraft && unsavedPlan) {
+  if (source.isBlank && !localDraft && latestDraft) {
     return (
       <Banner
         icon="document-text-outline"
         tone="primary"
         title={t('editor.notices.resumeTitle')}
-        message={unsavedPlan.values.title.trim() || t('editor.notices.untitled')}
+        message={latestDraft.values.title.trim() || t('editor.notices.untitled')}
         action={{
           label: t('editor.notices.resume'),
-          onPress: () => navigation.navigate('Editor', { planId: unsavedPlan.planId }),
+          onPress: () => navigation.navigate('Editor', { planId: latestDraft.planId }),
         }}
       />
     );

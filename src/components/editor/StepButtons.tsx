@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { useAndroidBack } from '@/hooks/ui/useAndroidBack';
 import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 import { EDITOR_STEPS, type EditorStep } from '@/utils/editor/planFields';
 
@@ -14,6 +16,11 @@ interface StepButtonsProps {
   onSubmit: () => void;
 }
 
+function AndroidBackHandler({ onBack }: { onBack: () => void }): null {
+  useAndroidBack(onBack);
+  return null;
+}
+
 export function StepButtons({
   step,
   canSubmit,
@@ -23,16 +30,22 @@ export function StepButtons({
 }: StepButtonsProps): ReactElement {
   const { t } = useTranslation();
   const isNarrowWindow = useIsNarrowWindow();
+  const isFocused = useIsFocused();
   const stepIndex = EDITOR_STEPS.indexOf(step);
+
+  function openPreviousStep(): void {
+    onOpenStep(EDITOR_STEPS[stepIndex - 1]);
+  }
 
   return (
     <>
+      {stepIndex > 0 && isFocused && <AndroidBackHandler onBack={openPreviousStep} />}
       {stepIndex > 0 && (
         <Button
           label={t('common.back')}
           variant="secondary"
           disabled={isSubmitting}
-          onPress={() => onOpenStep(EDITOR_STEPS[stepIndex - 1])}
+          onPress={openPreviousStep}
           style={styles.backButton}
         />
       )}

@@ -8,9 +8,11 @@ import { localDraftRemoved, localDraftStored, type LocalDraft } from '@/store/sl
 import type { PlanForm } from '@/utils/editor/planForm';
 import { isUpdatedSince, toFormValues } from '@/utils/editor/planValues';
 
-/** The versions of the plan being edited. A new plan has neither. */
+/** The plan being edited, with its versions on the server and on the phone. */
 export interface EditorSource {
   planId: string;
+  /** True for a new plan until its first change. */
+  isBlank: boolean;
   creator: UserDto;
   serverPlan: MyPlanDto | undefined;
   localDraft: LocalDraft | undefined;

@@ -6,6 +6,7 @@ import { LIMITS } from '@/constants/contract.generated';
 import { useServices } from '@/services/ServicesContext';
 import { showToast } from '@/services/toast';
 import { useUploadPhotoWithProgressMutation } from '@/store/api/editorApi';
+import { insertPhoto } from '@/utils/editor/insertPhoto';
 import type { DraftPhoto, PlanForm } from '@/utils/editor/planForm';
 import { createId } from '@/utils/ids/createId';
 
@@ -70,14 +71,14 @@ export function usePhotoUploads(
     if (!isPhotoInUse(id)) return;
 
     updatePhotos((photos) => photos.map((item) => (item.id === id ? { ...item, photo } : item)));
-    setUpload(id, undefined);
     onUploaded();
   }
 
   function startUpload(draftPhoto: DraftPhoto): void {
     setUpload(draftPhoto.id, { status: 'uploading', progress: 0 });
-    enqueueTask(() => sendPhoto(draftPhoto)).catch((error: unknown) =>
-      setUpload(draftPhoto.id, { status: 'failed', error }),
+    enqueueTask(() => sendPhoto(draftPhoto)).then(
+      () => setUpload(draftPhoto.id, undefined),
+      (error: unknown) => setUpload(draftPhoto.id, { status: 'failed', error }),
     );
   }
 
@@ -92,16 +93,17 @@ export function usePhotoUploads(
     newPhotos.forEach(startUpload);
   }
 
-  function movePhoto({ id }: DraftPhoto, targetIndex: number): void {
-    updatePhotos((photos) => {
-      const reorderedPhotos = photos.filter((item) => item.id !== id);
-      reorderedPhotos.splice(targetIndex, 0, ...photos.filter((item) => item.id === id));
-      return reorderedPhotos;
-    });
+  function movePhoto(draftPhoto: DraftPhoto, targetIndex: number): void {
+    updatePhotos((photos) => insertPhoto(photos, draftPhoto, targetIndex));
   }
 
-  function removePhoto({ id }: DraftPhoto): void {
-    updatePhotos((photos) => photos.filter((item) => item.id !== id));
+  function removePhoto(draftPhoto: DraftPhoto): void {
+    const index = form.getValues('photos').findIndex(({ id }) => id === draftPhoto.id);
+    updatePhotos((photos) => photos.filter(({ id }) => id !== draftPhoto.id));
+    showToast({
+      message: t('editor.photos.removed'),
+      action: { label: t('common.undo'), onPress: () => movePhoto(draftPhoto, index) },
+    });
   }
 
   return { uploads, addPhotos, startUpload, movePhoto, removePhoto };

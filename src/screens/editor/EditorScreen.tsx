@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CreatorsOnlyState } from '@/components/creator/CreatorsOnlyState';
 import { StateView } from '@/components/feedback/StateView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -33,7 +34,7 @@ export function EditorScreen({ navigation, route }: RootScreenProps<'Editor'>): 
   return (
     <Screen header={<ScreenHeader />} isScrollable>
       {user ? (
-        <StateView icon="lock-closed-outline" title={t('creator.edit.creatorsOnlyTitle')} />
+        <CreatorsOnlyState message={t('managePlans.creatorsOnly')} />
       ) : (
         <StateView
           icon="create-outline"

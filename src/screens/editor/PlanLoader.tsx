@@ -7,8 +7,8 @@ import { QueryErrorState } from '@/components/feedback/QueryErrorState';
 import { StateView } from '@/components/feedback/StateView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import type { EditorSource } from '@/hooks/editor/useLocalDraft';
 import type { RootScreenProps } from '@/navigators/routeTypes';
-import type { UserDto } from '@/store/api/api.generated';
 import { useGetMyPlanQuery } from '@/store/api/editorApi';
 import { useAppSelector } from '@/store/hooks';
 import { selectLocalDrafts } from '@/store/slices/draftsSlice';
@@ -16,12 +16,8 @@ import { getErrorCode } from '@/utils/errors/apiError';
 
 import { PlanEditor } from './PlanEditor';
 
-interface PlanLoaderProps extends Pick<RootScreenProps<'Editor'>, 'navigation'> {
-  planId: string;
-  /** True while `planId` is stored neither on the phone nor on the server. */
-  isBlank: boolean;
-  creator: UserDto;
-}
+type PlanLoaderProps = Pick<EditorSource, 'planId' | 'isBlank' | 'creator'> &
+  Pick<RootScreenProps<'Editor'>, 'navigation'>;
 
 /** Opens the editor at once for a blank plan or a local draft, and otherwise once the plan loads. */
 export function PlanLoader({
@@ -70,7 +66,7 @@ export function PlanLoader({
 
   return isLoaded ? (
     <PlanEditor
-      source={{ planId, creator, serverPlan, localDraft }}
+      source={{ planId, isBlank, creator, serverPlan, localDraft }}
       title={title}
       onOpenPlanList={openPlanList}
     />

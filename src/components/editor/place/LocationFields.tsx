@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { Banner } from '@/components/feedback/Banner';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
 import { SelectField } from '@/components/ui/SelectField';
@@ -92,6 +93,9 @@ export function LocationFields(): ReactElement {
           )}
           <PositionMap position={position.value} onPositionChange={movePin} />
         </Card>
+        {!isPinned && position.value && (
+          <Banner icon="locate-outline" tone="caution" message={t('editor.place.pinUnchanged')} />
+        )}
         <FieldError message={position.error} />
       </View>
       <View ref={areaRef}>

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useEffect, type ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FieldRow, fieldRowStyles } from '@/components/editor/FieldRow';
@@ -13,9 +13,15 @@ const AMOUNT_PROPS = { suffix: '€', inputMode: 'decimal', style: fieldRowStyle
 
 export function PriceFields(): ReactElement {
   const { t } = useTranslation();
-  const { clearErrors } = useFormContext<PlanForm>();
+  const { clearErrors, control, getFieldState, trigger } = useFormContext<PlanForm>();
   const { value: priceType, setValue: setPriceType } = usePlanField('priceType');
+  const priceMin = useWatch({ control, name: 'priceMin' });
   const isRange = priceType === 'range';
+
+  // A change to priceMin can resolve the error of priceMax.
+  useEffect(() => {
+    if (getFieldState('priceMax').invalid) void trigger('priceMax');
+  }, [priceMin, getFieldState, trigger]);
 
   function changePriceType(newPriceType: PriceType): void {
     setPriceType(newPriceType);
@@ -36,8 +42,6 @@ export function PriceFields(): ReactElement {
             {...AMOUNT_PROPS}
             name="priceMin"
             label={t(isRange ? 'editor.price.from' : 'editor.price.amount')}
-            // The error of priceMax can depend on this amount.
-            onChange={() => clearErrors('priceMax')}
           />
           {isRange && (
             <PlanTextField {...AMOUNT_PROPS} name="priceMax" label={t('editor.price.to')} />

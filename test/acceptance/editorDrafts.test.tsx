@@ -1,0 +1,205 @@
+import { readFileSync } from 'node:fs';
+
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { LIMITS } from '@/constants/contract.generated';
+import { setOnline, setUpServer, testApi } from '@test/support/acceptance';
+import {
+  createCreatorPhone,
+  launchEditor,
+  listServerPlans,
+  saveDraft,
+  type CreatorPhone,
+} from '@test/support/editorSteps';
+import { enterText, pressButton } from '@test/support/interactions';
+import { createDraft, createSubmission } from '@test/support/publishingRequests';
+import { quitApp } from '@test/support/quitApp';
+import { completeSignIn } from '@test/support/signInSteps';
+
+const VALID_PHOTO = readFileSync('assets/illustrations/paella.webp');
+
+setUpServer();
+
+let phone: CreatorPhone;
+
+beforeEach(async () => {
+  phone = await createCreatorPhone();
+});
+
+async function startDraft(title: string, planId?: string): Promise<void> {
+  await launchEditor(phone, planId);
+  await enterText('Title', title);
+}
+
+async function addPhotos(...files: Buffer[]): Promise<void> {
+  phone.photoPicker.selectedFiles = files;
+  await pressButton('Add photos');
+}
+
+/** Waits until the server's draft has `photoCount` photos, and returns their keys. */
+async function waitForPhotoKeys(photoCount: number): Promise<string[]> {
+  return waitFor(async () => {
+    const [plan] = await listServerPlans(phone);
+    expect(plan?.photoKeys).toHaveLength(photoCount);
+    return plan.photoKeys;
+  });
+}
+
+describe('draft recovery', () => {
+  it('offers an unsaved plan after the app is killed', async () => {
+    await startDraft('Rooftop swing');
+    await quitApp();
+
+    await launchEditor(phone);
+    await pressButton('Continue');
+
+    expect(await screen.findByDisplayValue('Rooftop swing')).toBeOnTheScreen();
+  });
+
+  it('keeps a value that cannot be saved after Back', async () => {
+    const { id } = await createDraft(phone.session);
+    const longTitle = 'a'.repeat(LIMITS.titleLength + 1);
+    await startDraft(longTitle, id);
+    await pressButton('Save draft');
+    await screen.findByText('Use 100 characters or fewer.');
+
+    await pressButton('Back');
+    await screen.findByText(/Draft kept on this phone/);
+    await quitApp();
+    await launchEditor(phone, id);
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue(longTitle);
+  });
+
+  it('saves a draft written offline once the connection returns', async () => {
+    await startDraft('Rooftop swing');
+    await setOnline(phone, false);
+    await pressButton('Save draft');
+    await screen.findByText('No connection. Your draft is kept on this phone.');
+
+    await setOnline(phone, true);
+    await saveDraft();
+
+    expect(await listServerPlans(phone)).toMatchObject([{ title: 'Rooftop swing' }]);
+  });
+
+  it('reopens the draft after an expired session and a new sign-in', async () => {
+    const { refreshToken, user } = phone.session;
+    await startDraft('Rooftop swing', (await createDraft(phone.session)).id);
+    await testApi.sendRequest('POST', '/auth/sign-out', { body: { refreshToken } });
+    await pressButton('Save draft');
+
+    await pressButton('Sign in');
+    await completeSignIn(user.email);
+
+    expect(await screen.findByDisplayValue('Rooftop swing')).toBeOnTheScreen();
+  });
+});
+
+describe('a local draft that is older than the saved plan', () => {
+  beforeEach(async () => {
+    const { id } = await createDraft(phone.session);
+    await startDraft('Older title', id);
+    await quitApp();
+    await createDraft(phone.session, { id, title: 'Newer title' });
+    await launchEditor(phone, id);
+  });
+
+  it('is not saved without a question', async () => {
+    await pressButton('Save draft');
+
+    await screen.findByText('Replace the newer version?');
+    expect(await listServerPlans(phone)).toMatchObject([{ title: 'Newer title' }]);
+  });
+
+  it('replaces the saved plan when the creator confirms', async () => {
+    await pressButton('Save draft');
+    await pressButton('Replace');
+
+    await screen.findByText('Draft saved');
+    expect(await listServerPlans(phone)).toMatchObject([{ title: 'Older title' }]);
+  });
+
+  it('can be replaced by the saved plan', async () => {
+    await pressButton('Load latest');
+    await pressButton('Discard');
+
+    expect(await screen.findByDisplayValue('Newer title')).toBeOnTheScreen();
+  });
+});
+
+describe('photos', () => {
+  it('saves the draft to the server after an upload', async () => {
+    await startDraft('Rooftop swing');
+
+    await addPhotos(VALID_PHOTO);
+
+    await waitForPhotoKeys(1);
+    expect(await listServerPlans(phone)).toMatchObject([{ title: 'Rooftop swing' }]);
+  });
+
+  it('does not withdraw a pending plan after an upload', async () => {
+    await launchEditor(phone, (await createSubmission(phone.session)).id);
+
+    await addPhotos(VALID_PHOTO);
+    await screen.findByLabelText('Photo 1, Cover');
+    await pressButton('Save draft');
+
+    await screen.findByText('Withdraw it from review?');
+    expect(await listServerPlans(phone)).toMatchObject([{ status: 'pending', photoKeys: [] }]);
+  });
+
+  it.each([
+    ['a truncated image', VALID_PHOTO.subarray(0, VALID_PHOTO.length / 2), /can't read that photo/],
+    ['a renamed text file', Buffer.from('Not an image'), /can't read that photo/],
+    ['an oversized file', Buffer.alloc(LIMITS.photoBytes + 1), /is over 10 MB/],
+  ])('explains the refusal of %s and keeps the draft', async (_description, file, message) => {
+    await startDraft('Rooftop swing');
+
+    await addPhotos(file);
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Rooftop swing');
+  });
+
+  it('retries an upload that failed before the app was killed', async () => {
+    await startDraft('Rooftop swing');
+    await setOnline(phone, false);
+    await addPhotos(VALID_PHOTO);
+    await screen.findByText("Photo 1: You're offline");
+    await setOnline(phone, true);
+    await quitApp();
+    await launchEditor(phone);
+    await pressButton('Continue');
+
+    await pressButton('Retry');
+
+    expect(await screen.findByLabelText('Photo 1, Cover')).toBeOnTheScreen();
+  });
+
+  it('restores a removed photo with Undo', async () => {
+    await startDraft('Rooftop swing');
+    await addPhotos(VALID_PHOTO);
+    await pressButton('Photo 1, Cover');
+    await pressButton('Remove photo');
+    await screen.findByText(/The first one is the cover/);
+
+    await pressButton('Undo');
+
+    expect(await screen.findByLabelText('Photo 1, Cover')).toBeOnTheScreen();
+  });
+
+  it('saves a new cover and omits a removed photo', async () => {
+    await startDraft('Rooftop swing');
+    await addPhotos(VALID_PHOTO, VALID_PHOTO, VALID_PHOTO);
+    const [firstKey, , thirdKey] = await waitForPhotoKeys(3);
+
+    await pressButton('Photo 2');
+    await pressButton('Remove photo');
+    await pressButton('Photo 2');
+    await pressButton('Make it the cover');
+    await saveDraft();
+
+    expect(await waitForPhotoKeys(2)).toEqual([thirdKey, firstKey]);
+  });
+});

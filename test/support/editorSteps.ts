@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+
+import { i18n } from '@/i18n/i18n';
+import type { MyPlanDto, MyPlanListDto, SignInResultDto } from '@/store/api/api.generated';
+import type { EditorStep } from '@/utils/editor/planFields';
+import { DEEP_LINK_PREFIX } from '@/utils/links/deepLinks';
+
+import { createSignedInPhone, launchApp, testApi } from './acceptance';
+import type { FakeServices } from './fakeServices';
+import { pressButton, pressControl } from './interactions';
+
+export type CreatorPhone = FakeServices & { session: SignInResultDto };
+
+export function createCreatorPhone(): Promise<CreatorPhone> {
+  return createSignedInPhone({ role: 'creator' });
+}
+
+/** Cold-starts the app in the editor of `planId`, or of a new plan. */
+export async function launchEditor(phone: FakeServices, planId = ''): Promise<void> {
+  phone.notificationAccess.launchUrl = `${DEEP_LINK_PREFIX}editor/${planId}`;
+  await launchApp(phone);
+  await screen.findByLabelText('Title');
+  phone.notificationAccess.launchUrl = null;
+}
+
+export function openStep(step: EditorStep): Promise<void> {
+  return pressControl('tab', i18n.t(`editor.steps.${step}.title`));
+}
+
+export async function saveDraft(): Promise<void> {
+  await pressButton('Save draft');
+  await screen.findByText('Draft saved');
+}
+
+export async function submitPlan(): Promise<void> {
+  await openStep('preview');
+  await pressButton('Submit for review');
+  await screen.findByText('Sent for review');
+}
+
+export async function listServerPlans({ session }: CreatorPhone): Promise<MyPlanDto[]> {
+  return (await testApi.sendRequest<MyPlanListDto>('GET', '/me/plans', { session })).items;
+}
