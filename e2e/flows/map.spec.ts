@@ -22,7 +22,7 @@ function readMarkerLabels(page: Page): Promise<string[]> {
   return page.getByTestId('map-marker').allTextContents();
 }
 
-async function zoomIn(page: Page, levelCount: number): Promise<void> {
+async function changeZoom(page: Page, levelCount: number): Promise<void> {
   const previousLabels = await readMarkerLabels(page);
   await page.mouse.move(150, 400);
   await page.mouse.wheel(0, -levelCount * WHEEL_PIXELS_PER_ZOOM_LEVEL);
@@ -81,8 +81,8 @@ for (const locale of ['en-GB', 'es-ES', 'ca-ES']) {
       );
       await openMap(app, pins);
 
-      for (const levelCount of [0.5, 2, 2]) {
-        await zoomIn(page, levelCount);
+      for (const levelCount of [-1, 2, 2]) {
+        await changeZoom(page, levelCount);
 
         expect((await readMarkerLabels(page)).length).toBeGreaterThan(8);
         expect(await findMarkerFaults(page)).toEqual([]);

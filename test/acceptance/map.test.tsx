@@ -74,7 +74,7 @@ async function expectMarkers(...expectedLabels: string[]): Promise<void> {
 
 describe('markers', () => {
   it('reads a cluster as its counts and price span', async () => {
-    await publishPlans(JAZZ, JAZZ, { ...MARKET, lat: 39.463, lon: -0.372 });
+    await publishPlans(JAZZ, JAZZ, { ...MARKET, lat: 39.4625, lon: -0.374 });
 
     await openMap();
 
