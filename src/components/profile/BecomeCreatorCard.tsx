@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useRequireAccount } from '@/hooks/account/useRequireAccount';
-import { useGetMyApplicationQuery } from '@/store/api/accountApi';
+import { useGetMyApplicationQuery } from '@/store/api/applicationsApi';
 
 import { IllustratedCard } from './IllustratedCard';
 

@@ -17,7 +17,6 @@ export const accountApi = generatedApi.enhanceEndpoints({
 
 export const {
   useDeleteMeMutation,
-  useGetMyApplicationQuery,
   useRequestSignInCodeMutation,
   useUpdateMeMutation,
   useVerifySignInCodeMutation,
