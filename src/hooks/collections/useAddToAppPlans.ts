@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useRequireAccount } from '@/hooks/account/useRequireAccount';
 import { useRequireOnline } from '@/hooks/account/useRequireOnline';
+import { showErrorToast } from '@/services/errorToast';
 import { showToast } from '@/services/toast';
+import { useRecordPlanEventMutation } from '@/store/api/plansApi';
 import { useAppDispatch } from '@/store/hooks';
 import type { SaveTarget } from '@/store/slices/collectionPickerSlice';
 import { saveToDefaultCollection } from '@/store/thunks/savedPlanThunks';
-import { showErrorToast } from '@/services/errorToast';
 
 /** Saves an occurrence into the default collection, after sign-in if needed, and reports the result. */
 export function useAddToAppPlans(): (target: SaveTarget) => void {
@@ -17,8 +18,11 @@ export function useAddToAppPlans(): (target: SaveTarget) => void {
   const dispatch = useAppDispatch();
   const requireOnline = useRequireOnline();
   const requireAccount = useRequireAccount();
+  const [recordPlanEvent] = useRecordPlanEventMutation();
 
-  function reportSuccess(): void {
+  async function addToAppPlans(target: SaveTarget): Promise<void> {
+    await dispatch(saveToDefaultCollection(target));
+    void recordPlanEvent({ id: target.planId, planEventDto: { event: 'calendarAdd' } });
     void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
     showToast({
       tone: 'success',
@@ -29,8 +33,6 @@ export function useAddToAppPlans(): (target: SaveTarget) => void {
 
   return (target) =>
     requireOnline(() =>
-      requireAccount('appPlans', () =>
-        dispatch(saveToDefaultCollection(target)).then(reportSuccess, showErrorToast),
-      ),
+      requireAccount('appPlans', () => addToAppPlans(target).catch(showErrorToast)),
     );
 }
