@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { TextButton } from '@/components/ui/TextButton';
 import { useNow } from '@/hooks/time/useNow';
 import { useConfirm } from '@/hooks/ui/useConfirm';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -48,15 +48,11 @@ export function CancelDateRow({ planId, occurrence }: CancelDateRowProps): React
         title={formatOccurrenceDays(occurrence, now, language)}
         subtitle={formatOccurrenceTimes(occurrence, language)}
         trailing={
-          <Button
-            size="small"
-            variant="secondary"
-            icon="close-circle"
-            iconColor="critical"
+          <TextButton
+            color="critical"
             label={t('common.cancel')}
             aria-label={t('managePlans.cancelDate.rowLabel', { date })}
-            isLoading={isLoading}
-            disabled={isSuccess}
+            disabled={isLoading || isSuccess}
             onPress={confirmCancellation}
           />
         }

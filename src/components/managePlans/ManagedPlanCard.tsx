@@ -32,6 +32,8 @@ export function ManagedPlanCard({ plan }: { plan: ManagedPlan }): ReactElement {
   const navigation = useNavigation();
   const { title, status, detail, price } = formatManagedPlan(plan, useNow(), useLanguage());
   const { rejectReason, archiveReason } = plan.serverPlan ?? {};
+  const scheduleColor = plan.serverPlan?.isLive ? 'primary' : 'textSecondary';
+  const detailColor = plan.hasLocalChanges ? 'caution' : scheduleColor;
 
   function openEditor(): void {
     navigation.navigate('Editor', { planId: plan.id });
@@ -60,16 +62,16 @@ export function ManagedPlanCard({ plan }: { plan: ManagedPlan }): ReactElement {
           >
             {title}
           </Text>
+          <Text variant="label" color={detailColor}>
+            {detail}
+          </Text>
           <View style={styles.factsLine}>
-            <View style={styles.facts}>
-              {plan.category && <CategoryLabel category={plan.category} />}
-              <Text variant="caption" color={plan.hasLocalChanges ? 'caution' : 'textSecondary'}>
-                {detail}
+            {plan.category && <CategoryLabel category={plan.category} />}
+            {price !== undefined && (
+              <Text variant="bodyStrong" weight="extraBold" style={styles.price}>
+                {price}
               </Text>
-            </View>
-            <Text variant="bodyStrong" weight="extraBold">
-              {price}
-            </Text>
+            )}
           </View>
         </View>
       </Touchable>
@@ -101,11 +103,11 @@ const CARD_PADDING = 10;
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: spacing.md, padding: CARD_PADDING },
-  texts: { flex: 1, justifyContent: 'space-between', gap: spacing.xs, paddingRight: spacing.xs },
+  texts: { flex: 1, justifyContent: 'center', gap: 3, paddingRight: spacing.xs },
   // The padding clears the menu button.
   statusLine: { alignItems: 'flex-start', paddingRight: spacing.xxl },
-  factsLine: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  facts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  factsLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  price: { marginLeft: 'auto' },
   reason: { margin: CARD_PADDING, marginTop: 0 },
   menu: { position: 'absolute', top: 0, right: spacing.xxs },
 });

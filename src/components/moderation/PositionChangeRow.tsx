@@ -21,27 +21,24 @@ export function PositionChangeRow(change: PositionChange): ReactElement {
         before={null}
         after={t('moderation.diff.movedBy', { meters })}
       />
-      <View style={styles.sides}>
-        {CHANGE_SIDES.map((side) => (
-          <View key={side} style={styles.side}>
-            <Text variant="caption" color="textSecondary">
-              {t(`moderation.diff.${side}`)}
-            </Text>
-            <PlaceMap
-              position={change[side]}
-              category={change[side].category}
-              price={change[side]}
-              style={styles.map}
-            />
-          </View>
-        ))}
-      </View>
+      {CHANGE_SIDES.map((side) => (
+        <View key={side} style={styles.side}>
+          <Text variant="caption" color="textSecondary">
+            {t(`moderation.diff.${side}`)}
+          </Text>
+          <PlaceMap
+            position={change[side]}
+            category={change[side].category}
+            price={change[side]}
+            style={styles.map}
+          />
+        </View>
+      ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  sides: { flexDirection: 'row', gap: spacing.sm },
-  side: { flex: 1, gap: spacing.xs },
-  map: { height: 130, borderRadius: radii.tile },
+  side: { gap: spacing.xs },
+  map: { height: 120, borderRadius: radii.tile },
 });

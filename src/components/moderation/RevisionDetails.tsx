@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/feedback/Banner';
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
-import { PlanCard } from '@/components/plan/PlanCard';
 import { PlanDetailPreview } from '@/components/plan/PlanDetailPreview';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { PendingRevisionDto } from '@/store/api/api.generated';
@@ -36,7 +35,6 @@ export function RevisionDetails({ revision }: { revision: PendingRevisionDto }):
         </>
       )}
       <SectionHeader title={t('moderation.revision.preview')} style={styles.heading} />
-      <PlanCard plan={proposedPlan} isPreview />
       <PlanDetailPreview plan={proposedPlan} />
     </>
   );

@@ -9,6 +9,7 @@ import type { PendingRevisionDto } from '@/store/api/api.generated';
 import { radii, spacing } from '@/theme';
 import { formatTimeAgo } from '@/utils/dates/formatDates';
 import { getRevisionKind } from '@/utils/moderation/reviewQueue';
+import { formatPriceLabel } from '@/utils/price/formatPriceLabel';
 
 import { RevisionBadge } from './RevisionBadge';
 
@@ -29,7 +30,7 @@ export function RevisionHeadline({ revision }: { revision: PendingRevisionDto })
         style={styles.photo}
       />
       <View style={styles.texts}>
-        <View style={styles.statusLine}>
+        <View style={styles.line}>
           <RevisionBadge kind={getRevisionKind(revision)} />
           <Text variant="caption" color="textSecondary">
             {formatTimeAgo(revision.submittedAt, now, language)}
@@ -38,9 +39,14 @@ export function RevisionHeadline({ revision }: { revision: PendingRevisionDto })
         <Text variant="bodyStrong" language={plan.language}>
           {plan.title}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {plan.creator?.displayName}
-        </Text>
+        <View style={styles.line}>
+          <Text variant="caption" color="textSecondary">
+            {plan.creator?.displayName}
+          </Text>
+          <Text variant="bodyStrong" weight="extraBold">
+            {formatPriceLabel(plan, language)}
+          </Text>
+        </View>
       </View>
     </View>
   );
@@ -50,7 +56,7 @@ const styles = StyleSheet.create({
   headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   photo: { borderRadius: radii.input },
   texts: { flex: 1, gap: 3 },
-  statusLine: {
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

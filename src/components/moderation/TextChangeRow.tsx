@@ -7,7 +7,7 @@ import { type Theme, useStyles } from '@/theme';
 import { diffText } from '@/utils/moderation/diffText';
 import { CHANGE_SIDES, type TextChange } from '@/utils/moderation/planChange';
 
-/** The whole text, with removed words struck through and added words underlined. */
+/** The whole text, with removed clauses struck through and added clauses underlined. */
 export function TextChangeRow(change: TextChange): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme';
 import type { ValueChange } from '@/utils/moderation/planChange';
+import { NO_BREAK_SPACE } from '@/utils/numbers/formatNumbers';
 
 type ValueChangeRowProps = Omit<ValueChange, 'type'>;
 
@@ -17,6 +18,7 @@ export function ValueChangeRow({
   after,
 }: ValueChangeRowProps): ReactElement {
   const { t } = useTranslation();
+  const hasDayList = dayLabels.length > 1;
   const accessibilityLabel = [
     label,
     ...dayLabels,
@@ -29,7 +31,7 @@ export function ValueChangeRow({
   return (
     <View accessible aria-label={accessibilityLabel} style={styles.row}>
       <Text variant="label" color="textSecondary">
-        {label}
+        {hasDayList ? label : [label, ...dayLabels].join(' · ')}
       </Text>
       <View style={styles.values}>
         {before !== null && (
@@ -39,16 +41,20 @@ export function ValueChangeRow({
         )}
         {after !== null && (
           <View style={styles.after}>
-            {before !== null && <Icon name="arrow-forward" size={13} />}
+            {before !== null && (
+              <View style={styles.arrow}>
+                <Icon name="arrow-forward" size={13} />
+              </View>
+            )}
             <Text variant="label" weight="extraBold" style={styles.afterText}>
               {after}
             </Text>
           </View>
         )}
       </View>
-      {dayLabels.length > 0 && (
+      {hasDayList && (
         <Text variant="caption" color="textSecondary" style={styles.days}>
-          {dayLabels.join(', ')}
+          {dayLabels.map((dayLabel) => dayLabel.replaceAll(' ', NO_BREAK_SPACE)).join(', ')}
         </Text>
       )}
     </View>
@@ -64,8 +70,9 @@ const styles = StyleSheet.create({
     rowGap: spacing.xxs,
   },
   values: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  before: { flexShrink: 1, textDecorationLine: 'line-through' },
-  after: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
-  afterText: { flexShrink: 1 },
+  before: { minWidth: 0, flexShrink: 1, textDecorationLine: 'line-through' },
+  after: { maxWidth: '100%', flexDirection: 'row', gap: 6 },
+  arrow: { paddingTop: 3 },
+  afterText: { minWidth: 0, flexShrink: 1 },
   days: { width: '100%' },
 });

@@ -9,7 +9,7 @@ import type { ManagedPlan, PlanRemoval } from '@/utils/managePlans/managedPlans'
 
 /** The returned function asks for confirmation, naming the plan by `title`, and then removes. */
 export function useConfirmRemoval(
-  { id, serverPlan }: ManagedPlan,
+  { id, serverPlan, hasLocalChanges }: ManagedPlan,
   title: string,
 ): (removal: PlanRemoval) => Promise<void> {
   const { t } = useTranslation();
@@ -28,9 +28,11 @@ export function useConfirmRemoval(
   }
 
   return async (removal) => {
+    const message = t(`managePlans.removals.${removal}.message`, { title });
+    const dropsLocalChanges = removal === 'archive' && hasLocalChanges;
     const isConfirmed = await confirm({
       title: t(`managePlans.removals.${removal}.title`, { title }),
-      message: t(`managePlans.removals.${removal}.message`, { title }),
+      message: dropsLocalChanges ? `${message} ${t('managePlans.localChangesWarning')}` : message,
       confirmLabel: t(`managePlans.removals.${removal}.confirm`),
       isDestructive: true,
     });

@@ -105,6 +105,12 @@ export function ApplicationEditor({ initialValues }: ApplicationEditorProps): Re
 }
 
 const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.xs },
+  introduction: {
+    maxWidth: 310,
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginBottom: spacing.xs,
+  },
   submitButton: { flex: 1 },
 });

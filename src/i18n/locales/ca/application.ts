@@ -8,14 +8,14 @@ export const application: Translations['application'] = {
     name: 'Nom',
     nameHint: 'Amb este nom firmaràs els teus plans.',
     areaFocus: 'La teua especialitat',
-    areaFocusPlaceholder: 'Música en directe a Russafa',
+    areaFocusPlaceholder: 'P. ex., concerts a Russafa',
     pitch: 'Presentació',
     pitchPlaceholder: 'Quins plans compartiries i com els descobrixes?',
     submit: 'Envia la sol·licitud',
   },
   pending: {
     title: 'Estem llegint la teua sol·licitud',
-    message: 'Veuràs la resposta ací i en el teu Perfil.',
+    message: 'Veuràs la resposta ací mateix.',
   },
   approved: {
     title: 'Ja pots crear plans',

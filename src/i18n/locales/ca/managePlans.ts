@@ -25,8 +25,9 @@ export const managePlans: Translations['managePlans'] = {
   untitled: 'Pla sense títol',
   localOnly: 'Només en este mòbil',
   localChanges: 'Canvis sense guardar en este mòbil',
+  localChangesWarning: "S'esborren els canvis sense guardar d'este mòbil.",
   rejectReason: 'Què cal canviar',
-  archiveReason: "Arxivat per l'equip de revisió",
+  archiveReason: 'Arxivat per Eixim',
   openMenu: 'Opcions per a {{title}}',
   viewLive: 'Mostra el pla publicat',
   empty: {
@@ -67,7 +68,7 @@ export const managePlans: Translations['managePlans'] = {
   },
   cancelDate: {
     label: 'Cancel·la una data',
-    hint: 'Una cancel·lació no necessita revisió, així que es veu de seguida.',
+    hint: 'Es veu de seguida, sense revisió.',
     rowLabel: 'Cancel·la {{date}}',
     title: 'Vols cancel·lar esta data?',
     message: "{{date}}\nQui l'haja guardada la veurà cancel·lada. No es pot desfer.",

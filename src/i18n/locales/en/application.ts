@@ -6,14 +6,14 @@ export const application = {
     name: 'Name',
     nameHint: 'Your plans are signed with it.',
     areaFocus: 'Area of focus',
-    areaFocusPlaceholder: 'Live music in Russafa',
+    areaFocusPlaceholder: 'e.g. live music in Russafa',
     pitch: 'Pitch',
     pitchPlaceholder: 'Which plans would you share, and how do you find them?',
     submit: 'Send application',
   },
   pending: {
     title: "We're reading your application",
-    message: 'The answer will appear here and in your Profile.',
+    message: 'The answer will appear here.',
   },
   approved: {
     title: "You're a creator",

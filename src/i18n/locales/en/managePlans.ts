@@ -23,6 +23,7 @@ export const managePlans = {
   untitled: 'Untitled plan',
   localOnly: 'Only on this phone',
   localChanges: 'Unsaved changes on this phone',
+  localChangesWarning: 'Your unsaved changes on this phone are erased.',
   rejectReason: 'What to change',
   archiveReason: 'Archived by a reviewer',
   openMenu: 'Options for {{title}}',
@@ -65,7 +66,7 @@ export const managePlans = {
   },
   cancelDate: {
     label: 'Cancel a date',
-    hint: 'A cancellation needs no review, so it shows at once.',
+    hint: 'It shows at once, with no review.',
     rowLabel: 'Cancel {{date}}',
     title: 'Cancel this date?',
     message: "{{date}}\nPeople who saved it see it as cancelled. This can't be undone.",

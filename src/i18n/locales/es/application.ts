@@ -8,14 +8,14 @@ export const application: Translations['application'] = {
     name: 'Nombre',
     nameHint: 'Con él firmarás tus planes.',
     areaFocus: 'Tu especialidad',
-    areaFocusPlaceholder: 'Música en directo en Russafa',
+    areaFocusPlaceholder: 'P. ej., conciertos en Russafa',
     pitch: 'Presentación',
     pitchPlaceholder: '¿Qué planes compartirías y cómo los descubres?',
     submit: 'Enviar solicitud',
   },
   pending: {
     title: 'Estamos leyendo tu solicitud',
-    message: 'Verás la respuesta aquí y en tu Perfil.',
+    message: 'Verás la respuesta aquí mismo.',
   },
   approved: {
     title: 'Ya puedes crear planes',

@@ -25,8 +25,9 @@ export const managePlans: Translations['managePlans'] = {
   untitled: 'Plan sin título',
   localOnly: 'Solo en este móvil',
   localChanges: 'Cambios sin guardar en este móvil',
+  localChangesWarning: 'Se borran los cambios sin guardar de este móvil.',
   rejectReason: 'Qué hay que cambiar',
-  archiveReason: 'Archivado por el equipo de revisión',
+  archiveReason: 'Archivado por Eixim',
   openMenu: 'Opciones de {{title}}',
   viewLive: 'Ver el plan publicado',
   empty: {
@@ -67,7 +68,7 @@ export const managePlans: Translations['managePlans'] = {
   },
   cancelDate: {
     label: 'Cancelar una fecha',
-    hint: 'Una cancelación no necesita revisión, así que se ve al momento.',
+    hint: 'Se ve al momento, sin revisión.',
     rowLabel: 'Cancelar {{date}}',
     title: '¿Cancelar esta fecha?',
     message: '{{date}}\nQuienes la guardaron la verán cancelada. No se puede deshacer.',
