@@ -39,26 +39,32 @@ export function hasCollision(first: Frame, second: Frame, gap: number): boolean 
 }
 
 /**
- * Merges `groups` until the markers of all that remain are at least `gap` points apart. A group
+ * Merges `candidates` until the frames of all that remain are at least `gap` points apart. A group
  * merges into the first earlier one that it collides with.
  */
 export function mergeCollisions(
-  groups: readonly PinGroup[],
-  zoom: number,
+  candidates: readonly PlacedGroup[],
   gap: number,
-  labelOptions: LabelOptions,
+  placeGroup: (group: PinGroup) => PlacedGroup,
 ): PlacedGroup[] {
-  const placedGroups: PlacedGroup[] = [];
-  for (const group of groups) {
-    const frame = getMarkerFrame(group, zoom, labelOptions);
-    const collided = placedGroups.find((placed) => hasCollision(placed.frame, frame, gap));
-    if (collided) collided.group = mergePinGroups(collided.group, group);
-    else placedGroups.push({ group, frame });
+  const kept: PlacedGroup[] = [];
+  const mergedGroups = new Map<PlacedGroup, PinGroup>();
+  for (const candidate of candidates) {
+    const target = kept.find(({ frame }) => hasCollision(frame, candidate.frame, gap));
+    if (target) {
+      const targetGroup = mergedGroups.get(target) ?? target.group;
+      mergedGroups.set(target, mergePinGroups(targetGroup, candidate.group));
+    } else {
+      kept.push(candidate);
+    }
   }
-  if (placedGroups.length === groups.length) return placedGroups;
+  if (mergedGroups.size === 0) return kept;
 
   // A merged marker has another size and position, so it can collide in turn. Updating frames
   // between passes, not after each merge, keeps a merge from propagating across the whole screen.
-  const mergedGroups = placedGroups.map(({ group }) => group);
-  return mergeCollisions(mergedGroups, zoom, gap, labelOptions);
+  const nextCandidates = kept.map((placed) => {
+    const mergedGroup = mergedGroups.get(placed);
+    return mergedGroup ? placeGroup(mergedGroup) : placed;
+  });
+  return mergeCollisions(nextCandidates, gap, placeGroup);
 }

@@ -10,7 +10,13 @@ import {
 } from '@/utils/geo/camera';
 import { projectPosition } from '@/utils/geo/mercator';
 
-import { createFrame, hasCollision, mergeCollisions } from './collisions';
+import {
+  createFrame,
+  getMarkerFrame,
+  hasCollision,
+  mergeCollisions,
+  type PlacedGroup,
+} from './collisions';
 import type { LabelOptions } from './markerSize';
 import type { PinGroup } from './pinGroup';
 import { findPinGroups, type PinIndex } from './pinIndex';
@@ -50,9 +56,15 @@ export function layoutMarkers({
   const groups = findPinGroups(index, getVisibleBounds(camera, viewport, MERGE_MARGIN), zoom);
   const visibleBounds = getVisibleBounds(camera, viewport);
   const visibleFrame = createFrame(projectPosition(center, zoom), viewport, { x: 0.5, y: 0.5 });
+  const placeGroup = (group: PinGroup): PlacedGroup => ({
+    group,
+    frame: getMarkerFrame(group, zoom, labelOptions),
+  });
 
+  let placedGroups = groups.map(placeGroup);
   for (let gap = MIN_MARKER_GAP; ; gap += MARKER_GAP_STEP) {
-    const mounted = mergeCollisions(groups, zoom, gap, labelOptions).filter(
+    placedGroups = mergeCollisions(placedGroups, gap, placeGroup);
+    const mounted = placedGroups.filter(
       ({ group, frame }) =>
         hasCollision(frame, visibleFrame, MOUNT_MARGIN) ||
         group.pins.some((pin) => isInBounds(pin, visibleBounds)),

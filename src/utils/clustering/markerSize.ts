@@ -45,12 +45,12 @@ export const LINE_HEIGHT_RATIO = 1.32;
 
 /** Upper bounds, in em, of the advance widths of Plus Jakarta Sans SemiBold and Bold. */
 // prettier-ignore
-const GLYPH_WIDTHS: Record<string, number | undefined> = {
+const GLYPH_WIDTHS = new Map(Object.entries({
   '0': 0.72, '1': 0.41, '2': 0.6, '3': 0.62, '4': 0.66,
   '5': 0.62, '6': 0.61, '7': 0.56, '8': 0.64, '9': 0.61,
   '.': 0.38, ',': 0.36, '–': 0.66, '€': 0.78, '\u00a0': 0.18,
   F: 0.59, G: 0.82, a: 0.58, e: 0.62, i: 0.26, r: 0.38, s: 0.52, t: 0.42,
-};
+}));
 const MAX_GLYPH_WIDTH = 1.05;
 
 /** Points allowed for kerning and for rounding to pixels. */
@@ -58,7 +58,7 @@ const TEXT_WIDTH_TOLERANCE = 1;
 
 function measureText(text: string, fontSize: number): number {
   let width = 0;
-  for (const glyph of text) width += GLYPH_WIDTHS[glyph] ?? MAX_GLYPH_WIDTH;
+  for (const glyph of text) width += GLYPH_WIDTHS.get(glyph) ?? MAX_GLYPH_WIDTH;
   return width * fontSize + TEXT_WIDTH_TOLERANCE;
 }
 
