@@ -5,8 +5,7 @@ import { type Control, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmDiscard } from '@/hooks/forms/useConfirmDiscard';
-import { showErrorToast } from '@/services/errorToast';
-import { showToast } from '@/services/toast';
+import { showResultToast } from '@/services/resultToast';
 import type { CreatorDto } from '@/store/api/api.generated';
 import { useUpdateMyCreatorMutation } from '@/store/api/creatorsApi';
 import { CreatorProfileForm } from '@/utils/forms/creatorForms';
@@ -42,9 +41,8 @@ export function useCreatorProfileForm({ bio, socialLinks }: CreatorDto): Creator
   }, [isSaved, navigation]);
 
   async function saveProfile(updateCreatorDto: CreatorProfileForm): Promise<void> {
-    const { error } = await updateCreator({ updateCreatorDto: { ...updateCreatorDto } });
-    if (error) showErrorToast(error);
-    else showToast({ message: t('creator.edit.saved'), tone: 'success' });
+    const result = await updateCreator({ updateCreatorDto: { ...updateCreatorDto } });
+    showResultToast(result, t('creator.edit.saved'));
   }
 
   return { control, isSaving: isLoading, submitForm: handleSubmit(saveProfile) };

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/hooks/ui/useConfirm';
-import { showErrorToast } from '@/services/errorToast';
-import { showToast } from '@/services/toast';
+import { showResultToast } from '@/services/resultToast';
 import { useDeleteMyReviewMutation } from '@/store/api/reviewsApi';
 
 /** The returned function asks for confirmation, then deletes the user's review of `planId`. */
@@ -20,8 +19,7 @@ export function useDeleteReview(planId: string): () => Promise<void> {
     });
     if (!isConfirmed) return;
 
-    const { error } = await deleteReview({ id: planId });
-    if (error) showErrorToast(error);
-    else showToast({ message: t('reviews.delete.deleted') });
+    const result = await deleteReview({ id: planId });
+    showResultToast(result, t('reviews.delete.deleted'));
   };
 }

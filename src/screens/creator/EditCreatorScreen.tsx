@@ -3,21 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { CreatorsOnlyState } from '@/components/creator/CreatorsOnlyState';
 import { PersonRowSkeleton } from '@/components/creator/PersonRowSkeleton';
 import { QueryErrorState } from '@/components/feedback/QueryErrorState';
-import { StateView } from '@/components/feedback/StateView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
-import type { RootScreenProps } from '@/navigators/routeTypes';
 import { useGetCreatorQuery } from '@/store/api/creatorsApi';
 import { radii, sizes, spacing } from '@/theme';
 
 import { CreatorProfileEditor } from './CreatorProfileEditor';
 
-export function EditCreatorScreen({ navigation }: RootScreenProps<'EditCreator'>): ReactElement {
+export function EditCreatorScreen(): ReactElement {
   const { t } = useTranslation();
   const currentUser = useCurrentUser();
   const isCreator = currentUser?.role === 'creator';
@@ -30,17 +29,7 @@ export function EditCreatorScreen({ navigation }: RootScreenProps<'EditCreator'>
 
   function renderPlaceholder(): ReactElement {
     if (!isCreator) {
-      return (
-        <StateView
-          icon="lock-closed-outline"
-          title={t('creator.edit.creatorsOnlyTitle')}
-          message={t('creator.edit.creatorsOnlyMessage')}
-          action={{
-            label: t('creator.edit.apply'),
-            onPress: () => navigation.replace('Application'),
-          }}
-        />
-      );
+      return <CreatorsOnlyState message={t('creator.edit.creatorsOnlyMessage')} />;
     }
     if (error) return <QueryErrorState error={error} onRetry={refetch} />;
     return (
