@@ -39,10 +39,10 @@ test('a new plan, from a blank form to its submission', async ({ app, page }) =>
   await editor.openStep('schedule');
   await app.captureScreen('editor-dates-empty');
   await app.getButton(app.t('editor.dates.add')).click();
-  await editor.pickValue(app.t('editor.dates.startDay'), '2027-02-05');
+  await editor.pickValue(app.t('editor.dates.startDay'), '2027-02-07');
   await editor.pickValue(app.t('editor.dates.startTime'), '02:30');
   await page.getByRole('switch', { name: app.t('editor.dates.isWeekly') }).click();
-  await editor.pickValue(app.t('editor.dates.repeatUntil'), '2027-04-30');
+  await editor.pickValue(app.t('editor.dates.repeatUntil'), '2027-05-02');
   const addButton = app.getButton(app.t('editor.dates.addCount', { count: 13 }));
   await addButton.click();
   await app.captureScreen('editor-dates-skipped-time');

@@ -56,6 +56,16 @@ describe('draft recovery', () => {
     expect(await screen.findByDisplayValue('Rooftop swing')).toBeOnTheScreen();
   });
 
+  it('does not offer a plan whose changes are all saved', async () => {
+    await startDraft('Rooftop swing');
+    await saveDraft();
+    await quitApp();
+
+    await launchEditor(phone);
+
+    expect(screen.queryByText('You have an unfinished plan')).toBeNull();
+  });
+
   it('keeps a value that cannot be saved after Back', async () => {
     const { id } = await createDraft(phone.session);
     const longTitle = 'a'.repeat(LIMITS.titleLength + 1);

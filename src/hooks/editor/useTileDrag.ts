@@ -15,6 +15,8 @@ const DRAGGED_SCALE = 1.08;
 interface TileDrag {
   gesture: PanGesture;
   animatedStyle: AnimatedStyle<ViewStyle>;
+  /** Returns true from the start of a drag until the drop animation ends. */
+  isDragging: () => boolean;
 }
 
 function playDragHaptic(): void {
@@ -62,5 +64,5 @@ export function useTileDrag(
     ],
   }));
 
-  return { gesture, animatedStyle };
+  return { gesture, animatedStyle, isDragging: () => scale.get() > 1 };
 }

@@ -37,7 +37,7 @@ export function PhotoTile({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { config } = useServices();
-  const { gesture, animatedStyle } = useTileDrag(size + TILE_GAP, onDrop);
+  const { gesture, animatedStyle, isDragging } = useTileDrag(size + TILE_GAP, onDrop);
 
   const { photo, fileUri } = draftPhoto;
   const pixelSize = PixelRatio.getPixelSizeForLayoutSize(size);
@@ -58,10 +58,12 @@ export function PhotoTile({
       <Animated.View layout={LinearTransition} style={animatedStyle}>
         <Touchable
           aria-label={labels.filter(Boolean).join(', ')}
-          onPress={onPress}
+          onPress={() => {
+            if (!isDragging()) onPress();
+          }}
           style={[styles.tile, { width: size, height: size }]}
         >
-          <Image source={uri} accessibilityIgnoresInvertColors style={StyleSheet.absoluteFill} />
+          <Image source={uri} accessibilityIgnoresInvertColors style={styles.image} />
           {percent !== null && (
             <View style={styles.overlay}>
               <Text variant="label" color="onPhotoOverlay">
@@ -96,6 +98,7 @@ export function PhotoTile({
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     tile: { overflow: 'hidden', borderRadius: radii.input, backgroundColor: colors.skeleton },
+    image: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
     overlay: {
       flex: 1,
       alignItems: 'center',

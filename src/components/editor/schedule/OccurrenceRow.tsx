@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { useNow } from '@/hooks/time/useNow';
@@ -35,7 +36,7 @@ export function OccurrenceRow({ occurrence, onEdit, onRemove }: OccurrenceRowPro
         tone={isEnded ? 'neutral' : 'primary'}
         title={daysLabel}
         subtitle={isEnded ? `${t('plan.schedule.ended')} · ${timesLabel}` : timesLabel}
-        hasChevron={false}
+        trailing={<Icon name="create-outline" color="textSecondary" />}
         onPress={onEdit}
         style={styles.content}
       />
@@ -52,5 +53,5 @@ export function OccurrenceRow({ occurrence, onEdit, onRemove }: OccurrenceRowPro
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
-  content: { flex: 1 },
+  content: { flex: 1, paddingRight: spacing.sm },
 });
