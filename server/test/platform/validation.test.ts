@@ -54,6 +54,7 @@ describe('request validation', () => {
 
   it.each([
     ['name', '   ', 'REQUIRED'],
+    ['name', '\u200b \u3164', 'REQUIRED'],
     ['name', null, 'REQUIRED'],
     ['name', 7, 'INVALID'],
     ['name', 'abcdef', 'TOO_LONG'],

@@ -16,12 +16,17 @@ interface TextOptions extends PropertyOptions {
 // the former or NUL.
 const INVALID_CHARACTER_PATTERN = /\p{Surrogate}|[^\P{Control}\t\n]/u;
 
+const INVISIBLE_TEXT_PATTERN = /^[\s\p{Default_Ignorable_Code_Point}]*$/u;
+
 /** Counts like PostgreSQL's char_length, which the schema's constraints use. */
 function countCodePoints(value: unknown): number {
   return [...String(value)].length;
 }
 
 function normalizeText(text: string, multiline: boolean): string {
+  if (INVISIBLE_TEXT_PATTERN.test(text)) {
+    return '';
+  }
   const trimmedText = text.normalize('NFC').trim();
   return multiline ? trimmedText.replace(/\r\n?/g, '\n') : trimmedText.replace(/\s+/g, ' ');
 }
