@@ -146,4 +146,4 @@ RETURN (
 DROP FUNCTION build_plan_search_query;
 DROP TABLE plan_search_vectors, opening_hours, occurrences, plans;
 DROP INDEX users_display_name_search_idx;
-DROP FUNCTION project_position, split_search_words;
+DROP FUNCTION format_instant, project_position, split_search_words;

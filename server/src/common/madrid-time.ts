@@ -5,8 +5,8 @@ export const CITY_TIME_ZONE = 'Europe/Madrid';
 /** Its offsets are minutes west of UTC. Using them directly avoids a moment object per call. */
 export const CITY_ZONE = moment.tz.zone(CITY_TIME_ZONE) as moment.MomentZone;
 
-const MILLISECONDS_PER_MINUTE = 60_000;
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_MINUTE = 60_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Returns the `YYYY-MM-DD` day on which `instant` falls in Madrid. */
 export function getMadridDay(instant: Date): string {

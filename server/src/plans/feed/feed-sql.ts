@@ -1,7 +1,7 @@
-import type { Position } from '../filter/plan-filter';
+import { MILLISECONDS_PER_DAY } from '../../common/madrid-time';
+import type { Position } from '../../geocoding/position';
 import { NEARBY_RADIUS_METERS, type PlanFilterSql } from '../filter/plan-filter-sql';
 import { PLAN_COLUMNS } from '../plan-rows';
-import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY } from '../schedule/wall-clock';
 import {
   matchContinuingOccurrence,
   matchFirstStartInWindow,
@@ -11,7 +11,7 @@ import {
 import type { FeedKey } from './feed-cursor';
 import type { FeedTier } from './feed-tiers';
 
-const LONG_RUNNING_THRESHOLD_MS = MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
+const LONG_RUNNING_THRESHOLD_MS = MILLISECONDS_PER_DAY;
 
 const FEED_OCCURRENCE_COLUMNS = `occurrences.id AS occurrence_id,
   format_instant(starts_at) AS starts_at, format_instant(ends_at) AS ends_at,

@@ -1,6 +1,7 @@
+import type { Position } from '../../geocoding/position';
 import { formatMultirange } from '../schedule/open-minutes';
 import { getMinuteOfWeek } from '../schedule/wall-clock';
-import type { PlanFilter, Position } from './plan-filter';
+import type { PlanFilter } from './plan-filter';
 
 export const NEARBY_RADIUS_METERS = 2000;
 

@@ -4,6 +4,7 @@ import type { PlanCategory } from '../../common/enums';
 import { createValidationError } from '../../common/errors/api-error';
 import { FieldErrorCode } from '../../common/errors/field-error-code';
 import { getMadridDay } from '../../common/madrid-time';
+import type { Position } from '../../geocoding/position';
 import {
   DatePreset,
   type PlanFilterQueryDto,
@@ -18,11 +19,6 @@ import {
 
 /** Prices have two decimals, so "under 15" is "at most 14.99". */
 const MAX_PRICE_BY_PRESET: Record<PricePreset, number> = { free: 0, under15: 14.99 };
-
-export interface Position {
-  lat: number;
-  lon: number;
-}
 
 /** The filters of a request, parsed and evaluated at the instant `now`. */
 export interface PlanFilter {

@@ -1,6 +1,5 @@
-import { getMadridDay } from '../../common/madrid-time';
+import { getMadridDay, MILLISECONDS_PER_MINUTE } from '../../common/madrid-time';
 import type { OccurrenceContent } from '../plan-content';
-import { MILLISECONDS_PER_MINUTE } from './wall-clock';
 
 const DEFAULT_DURATION_MS = 120 * MILLISECONDS_PER_MINUTE;
 

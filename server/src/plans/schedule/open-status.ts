@@ -1,9 +1,9 @@
+import { MILLISECONDS_PER_MINUTE } from '../../common/madrid-time';
 import type { OpenStatusDto } from '../dto/opening-hours.dto';
 import type { MinuteRange } from './open-minutes';
 import {
   getMinuteOfWeek,
   getNextClockChange,
-  MILLISECONDS_PER_MINUTE,
   MINUTES_PER_WEEK,
   truncateToMinute,
 } from './wall-clock';

@@ -1,6 +1,5 @@
-import { CITY_ZONE } from '../../common/madrid-time';
+import { CITY_ZONE, MILLISECONDS_PER_MINUTE } from '../../common/madrid-time';
 
-export const MILLISECONDS_PER_MINUTE = 60_000;
 export const MINUTES_PER_DAY = 24 * 60;
 export const DAYS_PER_WEEK = 7;
 export const MINUTES_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY;
