@@ -1,5 +1,6 @@
 import { createPhone, launchApp, setOnline, setUpServer, testApi } from '@test/support/acceptance';
 import type { FakeServices } from '@test/support/fakeServices';
+import { recordRequests } from '@test/support/recordRequests';
 import { pressButton } from '@test/support/interactions';
 import {
   fireEvent,
@@ -17,15 +18,6 @@ const TUESDAY_DAYTIME = [{ weekday: 2, opens: '10:00', closes: '16:00' }];
 const TUESDAY_NIGHT = [{ weekday: 2, opens: '20:00', closes: '02:00' }];
 
 setUpServer();
-
-function recordRequests(phone: FakeServices): AxiosRequestConfig[] {
-  const requests: AxiosRequestConfig[] = [];
-  phone.httpClient.interceptors.request.use((request) => {
-    requests.push(request);
-    return request;
-  });
-  return requests;
-}
 
 function typeSearchText(text: string): void {
   for (let length = 1; length <= text.length; length += 1) {

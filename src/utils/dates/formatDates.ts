@@ -111,7 +111,7 @@ export function formatTimeAgo(instant: Instant, now: Instant, language: Language
 }
 
 /** "today" or "on Sat 16 Jan", for use inside a sentence. */
-export function formatInlineDay(day: string, now: Instant, language: Language): string {
+function formatInlineDay(day: string, now: Instant, language: Language): string {
   const t = i18n.getFixedT(language);
   return (
     getRelativeDayName(day, now, language) ??
