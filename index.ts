@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import { createElement } from 'react';
+import { Appearance } from 'react-native';
 
 import { readAppConfig } from '@/adapters/expoConfig';
 import { expoDeviceCalendar } from '@/adapters/expoDeviceCalendar';
@@ -28,6 +29,7 @@ const services: AppServices = {
   notificationAccess: createNotifeeAccess(),
   deviceCalendar: expoDeviceCalendar,
   photoPicker: expoPhotoPicker,
+  setColorScheme: Appearance.setColorScheme,
   MapView: createMapboxMapView(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
   DatePicker: NativeDatePicker,
   SheetTextInput: BottomSheetTextInput,

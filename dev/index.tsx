@@ -1,7 +1,7 @@
 /** The development entry point. It needs no native build, so it runs in Expo Go and in a browser. */
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { registerRootComponent } from 'expo';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { readAppConfig } from '@/adapters/expoConfig';
 import { expoNetworkMonitor } from '@/adapters/expoNetworkMonitor';
@@ -36,6 +36,7 @@ const services: AppServices = {
   notificationAccess: createNotificationAccess(),
   deviceCalendar: createDeviceCalendar(),
   photoPicker: isBrowser ? browserPhotoPicker : expoPhotoPicker,
+  setColorScheme: isBrowser ? () => undefined : Appearance.setColorScheme,
   MapView: FakeMapView,
   DatePicker: isBrowser ? BrowserDatePicker : NativeDatePicker,
   SheetTextInput: isBrowser ? BrowserSheetTextInput : BottomSheetTextInput,

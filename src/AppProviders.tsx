@@ -1,6 +1,5 @@
 import '@/i18n/i18n';
 
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -9,6 +8,7 @@ import { StoreProvider } from '@/components/account/StoreProvider';
 import { ConfirmProvider } from '@/components/feedback/ConfirmProvider';
 import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
 import { ToastHost } from '@/components/feedback/ToastHost';
+import { SheetProvider } from '@/components/ui/SheetProvider';
 import { SystemAppearance } from '@/components/ui/SystemAppearance';
 import { NavigationRoot } from '@/navigators/NavigationRoot';
 import type { AppServices } from '@/services/appServices';
@@ -40,11 +40,11 @@ function InterfaceProviders({ children }: PropsWithChildren): ReactElement {
 
   return (
     <ThemeProvider appearance={appearance}>
-      <SystemAppearance />
+      <SystemAppearance appearance={appearance} />
       <ErrorBoundary>
         <ConfirmProvider>
           <NavigationRoot>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            <SheetProvider>{children}</SheetProvider>
           </NavigationRoot>
           <ToastHost />
         </ConfirmProvider>

@@ -1,6 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 
+import { subscribeToLinks } from '@/services/incomingLinks';
 import type { NotificationAccess } from '@/services/notifier';
 import { DEEP_LINK_PREFIX } from '@/utils/links/deepLinks';
 
@@ -43,13 +44,6 @@ export function createLinking(
     prefixes: [DEEP_LINK_PREFIX],
     config,
     getInitialURL: async () => (await notificationAccess.getLaunchUrl()) ?? Linking.getInitialURL(),
-    subscribe: (openUrl) => {
-      const linkSubscription = Linking.addEventListener('url', ({ url }) => openUrl(url));
-      const unsubscribeFromPresses = notificationAccess.subscribeToPresses(openUrl);
-      return () => {
-        linkSubscription.remove();
-        unsubscribeFromPresses();
-      };
-    },
+    subscribe: (openUrl) => subscribeToLinks(notificationAccess, openUrl),
   };
 }

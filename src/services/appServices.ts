@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
-import type { TextInputProps } from 'react-native';
+import type { ColorSchemeName, TextInputProps } from 'react-native';
 
 import type { DatePickerProps } from './datePicker';
 import type { DeviceCalendar } from './deviceCalendar';
@@ -29,6 +29,8 @@ export interface AppServices {
   notificationAccess: NotificationAccess;
   deviceCalendar: DeviceCalendar;
   photoPicker: PhotoPicker;
+  /** Overrides the color scheme of system controls. `unspecified` follows the phone's setting. */
+  setColorScheme: (colorScheme: ColorSchemeName) => void;
   MapView: ComponentType<MapViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
   /** The text input that keeps a bottom sheet above the keyboard. */

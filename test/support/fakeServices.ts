@@ -49,6 +49,7 @@ export function createFakeServices(apiUrl?: string): FakeServices {
     notificationAccess: new FakeNotificationAccess(),
     deviceCalendar: new FakeDeviceCalendar(),
     photoPicker: new FakePhotoPicker(),
+    setColorScheme: jest.fn(),
     MapView: FakeMapView,
     DatePicker: FakeDatePicker,
     SheetTextInput: TextInput,

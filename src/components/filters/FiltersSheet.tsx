@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,8 +23,6 @@ interface FiltersSheetProps {
 /** Mount it for each opening, so that the draft starts from the applied filters. */
 export function FiltersSheet({ onClose }: FiltersSheetProps): ReactElement {
   const { t } = useTranslation();
-  // A link or a reminder can open another screen, which the sheet must not cover.
-  const isFocused = useIsFocused();
   const { draft, planCount, changeDraft, applyDraft } = useFiltersDraft();
 
   function toggleCategory(category: PlanCategory): void {
@@ -48,7 +45,7 @@ export function FiltersSheet({ onClose }: FiltersSheetProps): ReactElement {
 
   return (
     <Sheet
-      isOpen={isFocused}
+      isOpen
       onClose={onClose}
       title={t('filters.title')}
       headerAction={

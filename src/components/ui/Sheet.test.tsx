@@ -1,11 +1,12 @@
+import type { FakeServices } from '@test/support/fakeServices';
 import { renderWithProviders } from '@test/support/renderWithProviders';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
 
-async function renderSheet(props: Partial<SheetProps>): Promise<void> {
-  await renderWithProviders(
+function renderSheet(props: Partial<SheetProps>): Promise<FakeServices> {
+  return renderWithProviders(
     <Sheet isOpen title="Rename" onClose={jest.fn()} {...props}>
       <Text>Content</Text>
     </Sheet>,
@@ -35,5 +36,14 @@ it('reports the attempt and stays open while not dismissible', async () => {
   fireEvent(screen.getByLabelText('Rename'), 'accessibilityEscape');
 
   expect(onDismissAttempt).toHaveBeenCalledTimes(1);
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+it('stays open with unsaved input when a link arrives', async () => {
+  const onClose = jest.fn();
+  const { notificationAccess } = await renderSheet({ isDismissible: false, onClose });
+
+  act(() => notificationAccess.pressNotification('eixim://unknown'));
+
   expect(onClose).not.toHaveBeenCalled();
 });

@@ -4,14 +4,16 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '@/hooks/ui/useAndroidBack';
+import { useIncomingLink } from '@/hooks/ui/useIncomingLink';
 import { spacing, useTheme } from '@/theme';
 
-import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './SheetParts';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
+import { SheetContainer } from './SheetProvider';
 
 export const IsInsideSheetContext = createContext(false);
 
 export interface SheetDismissalProps {
-  /** Called when the user dismisses the sheet: by swipe, backdrop press or Android back. */
+  /** Called when the user dismisses the sheet: by swipe, backdrop press, Android back or a link. */
   onClose: () => void;
   isDismissible?: boolean;
   /** Called in place of `onClose` while `isDismissible` is false, for example to ask first. */
@@ -51,17 +53,23 @@ export function SheetModal({
     return () => modal?.dismiss();
   }, []);
 
+  // The ref is null during the exit animation that follows an unmount, when the backdrop still
+  // receives presses and the caller already knows of the dismissal.
   function requestClose(): void {
+    if (!modalRef.current) return;
     if (isDismissible) onClose();
     else onDismissAttempt?.();
   }
 
   function handleDismiss(): void {
-    // The ref is null when the dismissal follows an unmount, which the caller already knows of.
     if (modalRef.current) onClose();
   }
 
   useAndroidBack(requestClose);
+  // Sheets lie above every screen, so one would cover the link's. Unsaved input keeps it open.
+  useIncomingLink(() => {
+    if (isDismissible) onClose();
+  });
 
   return (
     <BottomSheetModal

@@ -1,5 +1,5 @@
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
@@ -7,17 +7,6 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 import { radii, sizes, spacing, type Theme, useStyles } from '@/theme';
 
 import { Text } from './Text';
-
-/** Keeps VoiceOver inside the sheet. */
-export function SheetContainer({ children }: PropsWithChildren): ReactElement {
-  const styles = useStyles(createStyles);
-
-  return (
-    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
-      {children}
-    </View>
-  );
-}
 
 interface SheetBackdropProps extends BottomSheetBackdropProps {
   onPress: () => void;
@@ -78,7 +67,6 @@ export function SheetHeader({ title, action }: SheetHeaderProps): ReactElement {
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    container: { pointerEvents: 'box-none' },
     backdrop: { flex: 1, backgroundColor: colors.backdrop },
     background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
     handle: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: 11 },
