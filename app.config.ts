@@ -4,6 +4,7 @@ import englishLocale from './assets/locales/en.json';
 import packageJson from './package.json';
 
 const APPLICATION_ID = 'app.eixim';
+const PRIMARY_COLOR = '#C53C06';
 const permissionTexts = englishLocale.ios;
 
 /** Permissions that the Expo template or a library declares and that Eixim never uses. */
@@ -35,7 +36,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  primaryColor: '#C53C06',
+  primaryColor: PRIMARY_COLOR,
   icon: './assets/brand/icon.png',
   locales: {
     ca: './assets/locales/ca.json',
@@ -117,6 +118,7 @@ const config: ExpoConfig = {
         dark: { image: './assets/brand/splash-icon.png', backgroundColor: '#111116' },
       },
     ],
+    ['./plugins/withAccentColor', { light: PRIMARY_COLOR, dark: '#FF8A55' }],
     ['./plugins/withNotificationIcon', { icon: './assets/brand/notification-icon.png' }],
   ],
 };

@@ -38,3 +38,28 @@ describe.each([
     expect(onConfirm).toHaveBeenCalledWith(expectedValue);
   });
 });
+
+describe('with limits', () => {
+  it.each([
+    ['a value before the minimum', '2027-01-01', '2027-02-01', '2027-02-01'],
+    ['a value after the maximum', '2027-04-01', '2027-02-01', '2027-03-01'],
+    ['a minimum after the maximum', '2027-03-05', '2027-03-05', '2027-03-01'],
+  ])('confirms the nearest allowed day for %s', (_description, value, minimumDay, expectedDay) => {
+    const onConfirm = jest.fn();
+    render(
+      <NativeDatePicker
+        mode="date"
+        title="End"
+        value={value}
+        minimumDay={minimumDay}
+        maximumDay="2027-03-01"
+        onConfirm={onConfirm}
+        onCancel={jest.fn()}
+      />,
+    );
+
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+    expect(onConfirm).toHaveBeenCalledWith(expectedDay);
+  });
+});

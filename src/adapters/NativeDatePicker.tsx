@@ -24,11 +24,18 @@ const IOS_LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es-ES', ca: 'c
 const MONDAY = 1;
 
 export function NativeDatePicker(props: DatePickerProps): ReactElement {
-  return Platform.OS === 'android' ? (
-    <AndroidDatePicker {...props} />
-  ) : (
-    <IosDatePicker {...props} />
-  );
+  const Picker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;
+  // The library throws when the minimum is after the maximum.
+  const minimumDay = props.minimumDay && clampDay(props.minimumDay, undefined, props.maximumDay);
+  // iOS displays the nearest allowed day for a value out of range, but does not report that change.
+  const value = clampDay(props.value, minimumDay, props.maximumDay);
+
+  return <Picker {...props} value={value} minimumDay={minimumDay} />;
+}
+
+function clampDay(day: string, minimumDay?: string, maximumDay?: string): string {
+  if (minimumDay && day < minimumDay) return minimumDay;
+  return maximumDay && day > maximumDay ? maximumDay : day;
 }
 
 function AndroidDatePicker(props: DatePickerProps): null {

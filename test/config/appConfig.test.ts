@@ -1,12 +1,22 @@
 import { spawnSync, type SpawnSyncReturns } from 'node:child_process';
 
+import { darkTheme, lightTheme } from '@/theme';
+
 import ca from '../../assets/locales/ca.json';
 import en from '../../assets/locales/en.json';
 import es from '../../assets/locales/es.json';
 
+interface ColorResources {
+  resources: { color: unknown[] };
+}
+
 interface ModResults {
   ios: { infoPlist: Record<string, unknown> };
-  android: { manifest: { manifest: { 'uses-permission': { $: Record<string, string> }[] } } };
+  android: {
+    manifest: { manifest: { 'uses-permission': { $: Record<string, string> }[] } };
+    colors: ColorResources;
+    colorsNight: ColorResources;
+  };
 }
 
 function runExpoConfig(
@@ -41,6 +51,16 @@ describe('the native projects', () => {
       'VIBRATE',
       'WRITE_CALENDAR',
     ]);
+  });
+
+  it.each([
+    ['colors', lightTheme],
+    ['colorsNight', darkTheme],
+  ] as const)("use the theme's primary color as Android's accent in %s", (resourceName, theme) => {
+    expect(modResults.android[resourceName].resources.color).toContainEqual({
+      $: { name: 'colorAccent' },
+      _: theme.colors.primary,
+    });
   });
 
   it.each(Object.entries({ ca, en, es }))(
