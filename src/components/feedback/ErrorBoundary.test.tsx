@@ -1,7 +1,10 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import * as SplashScreen from 'expo-splash-screen';
 import { Text } from 'react-native';
 
 import { ErrorBoundary } from './ErrorBoundary';
+
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
 function ThrowingChild(): never {
   throw new Error('Render failed');
@@ -16,6 +19,14 @@ it('shows an error screen when a child throws', () => {
   render(<ThrowingChild />, { wrapper: ErrorBoundary });
 
   expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
+});
+
+it('hides the splash screen when a child throws', () => {
+  jest.mocked(SplashScreen.hide).mockClear();
+
+  render(<ThrowingChild />, { wrapper: ErrorBoundary });
+
+  expect(SplashScreen.hide).toHaveBeenCalled();
 });
 
 it('renders the children again on Retry', () => {

@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -34,6 +35,11 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  componentDidCatch(): void {
+    // If the first screen throws, the navigator never becomes ready to hide the splash screen.
+    SplashScreen.hide();
   }
 
   render(): ReactNode {
