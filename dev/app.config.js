@@ -5,6 +5,7 @@ module.exports = {
   slug: 'eixim-dev',
   scheme: 'eixim',
   version,
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   experiments: { reactCompiler: true },
   extra: {

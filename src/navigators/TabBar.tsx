@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useStyles, type Theme } from '@/theme';
 
@@ -17,7 +17,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   }
 
   return (
-    <View role="tablist" style={[styles.container, { paddingBottom: insets.bottom }]}>
+    <View
+      collapsable={false}
+      // iOS has no trait for `tablist`, and Android throws on `tabbar`.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+      style={[styles.container, { paddingBottom: insets.bottom }]}
+    >
       <View style={styles.surface} />
       {state.routes.map((route, index) => (
         <TabBarItem

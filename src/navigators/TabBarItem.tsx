@@ -40,6 +40,9 @@ export function TabBarItem({ name, isSelected, onPress }: TabBarItemProps): Reac
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
+      // The label does not scale, so with large text iOS magnifies it on a long press.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={[styles.item, name === 'Collections' && styles.centerItem]}
     >

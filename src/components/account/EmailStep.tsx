@@ -67,6 +67,7 @@ export function EmailStep({ reason, codeRequest, onEnterCode }: EmailStepProps):
           <Banner
             tone="caution"
             icon="time-outline"
+            aria-live="off"
             message={t('account.rateLimit', { countdown: formatCountdown(waitSeconds) })}
           />
           <Button variant="secondary" label={t('account.email.enterCode')} onPress={onEnterCode} />

@@ -12,6 +12,8 @@ interface BannerProps {
   title?: string;
   message: string;
   action?: LabeledAction;
+  /** `off` stops TalkBack from speaking each change of `message`, as for a countdown. */
+  'aria-live'?: 'polite' | 'off';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,6 +23,7 @@ export function Banner({
   title,
   message,
   action,
+  'aria-live': ariaLive = 'polite',
   style,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
@@ -29,7 +32,7 @@ export function Banner({
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} size={18} color={foreground} />
-      <View accessible aria-live="polite" style={styles.texts}>
+      <View accessible aria-live={ariaLive} style={styles.texts}>
         {title ? (
           <Text variant="control" weight="bold" color={foreground}>
             {title}

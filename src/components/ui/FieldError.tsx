@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { spacing } from '@/theme';
 
 import { Icon } from './Icon';
@@ -11,12 +12,13 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message }: FieldErrorProps): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
 
   return (
     <View style={styles.row}>
       <Icon name="alert-circle" size={16} color="critical" style={styles.icon} />
-      <Text role="alert" aria-live="polite" variant="label" color="critical" style={styles.message}>
+      <Text role="alert" variant="label" color="critical" style={styles.message}>
         {message}
       </Text>
     </View>

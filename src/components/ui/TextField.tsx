@@ -79,6 +79,8 @@ export function TextField({
             ref={inputRef}
             aria-label={label}
             accessibilityHint={error ?? hint}
+            // iOS moves the caret above the keyboard only in an input that grows instead of scrolling.
+            scrollEnabled={multiline ? false : undefined}
             onFocus={(event) => {
               setIsFocused(true);
               onFocus?.(event);
@@ -111,7 +113,6 @@ const styles = StyleSheet.create({
   filledInput: { fontFamily: fontFamilies.semiBold },
   multilineInput: {
     minHeight: 4 * lineHeight,
-    maxHeight: 8 * lineHeight,
     lineHeight,
     textAlignVertical: 'top',
   },
