@@ -1,15 +1,14 @@
-import { classValidatorResolver } from '@hookform/resolvers/class-validator';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { LIMITS } from '@/constants/contract.generated';
+import { useSingleFieldForm } from '@/hooks/forms/useSingleFieldForm';
 import { spacing } from '@/theme';
 import { getErrorMessage } from '@/utils/errors/errorMessages';
-import { CollectionNameModel } from '@/utils/forms/collectionForms';
+import { CollectionForm } from '@/utils/forms/collectionForms';
 
 interface CollectionNameFormProps {
   initialName?: string;
@@ -26,36 +25,36 @@ export function CollectionNameForm({
   onCancel,
 }: CollectionNameFormProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, setError } = useForm<CollectionNameModel>({
-    resolver: classValidatorResolver(CollectionNameModel),
-    defaultValues: { name: initialName },
+  const form = useSingleFieldForm({
+    model: CollectionForm,
+    name: 'name',
+    defaultValue: initialName,
+    onSubmit: (name) =>
+      onSubmit(name).then(
+        () => undefined,
+        (error: unknown) => getErrorMessage(error, t),
+      ),
   });
-  const { field, fieldState, formState } = useController({ control, name: 'name' });
-  const submitName = handleSubmit(({ name }) =>
-    onSubmit(name).catch((error: unknown) =>
-      setError('name', { message: getErrorMessage(error, t) }),
-    ),
-  );
 
   return (
     <>
       <TextField
         label={t('collections.form.name')}
         placeholder={t('collections.form.placeholder')}
-        value={field.value}
-        onChangeText={field.onChange}
-        error={fieldState.error?.message}
+        value={form.value}
+        onChangeText={form.setValue}
+        error={form.errorMessage}
         characterLimit={LIMITS.collectionNameLength}
         autoFocus
         returnKeyType="done"
-        onSubmitEditing={() => submitName()}
+        onSubmitEditing={form.submitForm}
       />
       <View style={styles.actions}>
         <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
         <Button
           label={submitLabel}
-          isLoading={formState.isSubmitting}
-          onPress={submitName}
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
           style={styles.submit}
         />
       </View>

@@ -1,4 +1,3 @@
-import { classValidatorResolver } from '@hookform/resolvers/class-validator';
 import { type ReactElement, useEffect } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { showToast } from '@/services/toast';
 import type { ReviewDto } from '@/store/api/api.generated';
 import { useWriteMyReviewMutation } from '@/store/api/reviewsApi';
 import { getErrorMessage, getFieldErrorMessage } from '@/utils/errors/errorMessages';
+import { createFormResolver } from '@/utils/forms/createFormResolver';
 import { ReviewForm } from '@/utils/forms/reviewForms';
 
 import { RatingInput } from './RatingInput';
@@ -31,7 +31,7 @@ export function ReviewEditor({
   const { t } = useTranslation();
   const [writeReview, { error, isLoading }] = useWriteMyReviewMutation();
   const { control, handleSubmit } = useForm<ReviewForm>({
-    resolver: classValidatorResolver(ReviewForm),
+    resolver: createFormResolver(ReviewForm),
     defaultValues: { rating: ownReview?.rating ?? 0, text: ownReview?.text ?? '' },
   });
   const ratingInput = useController({ control, name: 'rating' });

@@ -1,4 +1,3 @@
-import { classValidatorResolver } from '@hookform/resolvers/class-validator';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { type Control, useForm, useFormState } from 'react-hook-form';
@@ -8,6 +7,7 @@ import { useConfirmDiscard } from '@/hooks/forms/useConfirmDiscard';
 import { showResultToast } from '@/services/resultToast';
 import type { CreatorDto } from '@/store/api/api.generated';
 import { useUpdateMyCreatorMutation } from '@/store/api/creatorsApi';
+import { createFormResolver } from '@/utils/forms/createFormResolver';
 import { CreatorProfileForm } from '@/utils/forms/creatorForms';
 import { abbreviateLink } from '@/utils/forms/linkRules';
 
@@ -24,7 +24,7 @@ export function useCreatorProfileForm({ bio, socialLinks }: CreatorDto): Creator
   const confirmDiscard = useConfirmDiscard();
   const [updateCreator, { isLoading, isSuccess: isSaved }] = useUpdateMyCreatorMutation();
   const { control, handleSubmit } = useForm<CreatorProfileForm>({
-    resolver: classValidatorResolver(CreatorProfileForm),
+    resolver: createFormResolver(CreatorProfileForm),
     // A response that replaces the cached profile updates only the fields that are not edited.
     values: { bio, socialLinks: socialLinks.map(abbreviateLink) },
     resetOptions: { keepDirtyValues: true, keepDirty: true },

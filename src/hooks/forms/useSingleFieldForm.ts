@@ -1,7 +1,8 @@
-import { classValidatorResolver } from '@hookform/resolvers/class-validator';
 import type { ClassConstructor } from 'class-transformer';
 import { useRef } from 'react';
 import { useController, useForm, useFormState, type FieldValues } from 'react-hook-form';
+
+import { createFormResolver } from '@/utils/forms/createFormResolver';
 
 interface SingleFieldFormOptions<Model> {
   model: ClassConstructor<Model>;
@@ -27,7 +28,7 @@ export function useSingleFieldForm<Model extends FieldValues>({
   onSubmit,
 }: SingleFieldFormOptions<Model>): SingleFieldForm {
   const { clearErrors, control, handleSubmit, setError } = useForm<FieldValues>({
-    resolver: classValidatorResolver<FieldValues>(model),
+    resolver: createFormResolver<FieldValues>(model),
     defaultValues: { [name]: defaultValue },
     reValidateMode: 'onSubmit',
   });

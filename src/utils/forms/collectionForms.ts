@@ -3,7 +3,7 @@ import type { CollectionNameDto } from '@/store/api/api.generated';
 
 import { TextRule } from './fieldRules';
 
-export class CollectionNameModel implements CollectionNameDto {
+export class CollectionForm implements CollectionNameDto {
   @TextRule({ maxLength: LIMITS.collectionNameLength })
   name = '';
 }
