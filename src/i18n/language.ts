@@ -1,5 +1,3 @@
-import { getLocales } from 'expo-localization';
-
 export const LANGUAGES = ['ca', 'es', 'en'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
@@ -14,8 +12,4 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 /** Returns the language with the ISO 639 code `languageCode`, or English for any other code. */
 export function resolveLanguage(languageCode: string | null): Language {
   return LANGUAGES.find((language) => language === languageCode) ?? 'en';
-}
-
-export function getDeviceLanguage(): Language {
-  return resolveLanguage(getLocales()[0].languageCode);
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { i18n } from '@/i18n/i18n';
-import { getDeviceLanguage } from '@/i18n/language';
+import { getDeviceLanguage } from '@/i18n/deviceLanguage';
 
 import { flushPromises } from './testStore';
 

@@ -1,5 +1,5 @@
 import { i18n } from '@/i18n/i18n';
-import { getDeviceLanguage } from '@/i18n/language';
+import { getDeviceLanguage } from '@/i18n/deviceLanguage';
 import { appForegrounded, appStarted } from '@/store/lifecycleActions';
 import { deviceLanguageDetected, selectLanguage } from '@/store/slices/settingsSlice';
 import type { AppStartListening } from '@/store/storeTypes';

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { getDeviceLanguage, type Language } from '@/i18n/language';
+import { getDeviceLanguage } from '@/i18n/deviceLanguage';
+import type { Language } from '@/i18n/language';
 import type { Appearance } from '@/theme';
 import { createId } from '@/utils/ids/createId';
 
