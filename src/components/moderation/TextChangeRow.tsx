@@ -21,7 +21,8 @@ export function TextChangeRow(change: TextChange): ReactElement {
       <Text aria-label={sideLabels.join(' ')}>
         {diffText(change.before, change.after).map(({ kind, text }, index) => (
           <Text key={index} style={kind !== 'unchanged' && styles[kind]}>
-            {text}
+            {/* The first clause of the new text has no space of its own before it. */}
+            {kind === 'removed' && index === 0 ? `${text} ` : text}
           </Text>
         ))}
       </Text>
