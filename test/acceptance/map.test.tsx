@@ -238,10 +238,10 @@ describe('location', () => {
     const phone = await openMap();
     phone.locationProvider.position = { lat: 39.341, lon: -0.321 };
 
-    await pressButton('Show my position');
+    await pressButton('Show my location');
 
     await expectMarkers(BOAT_PIN);
-    expect(screen.getByLabelText('Your position')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your location')).toBeOnTheScreen();
   });
 
   it('centers on the city and hides Near me when permission is denied', async () => {
@@ -249,7 +249,7 @@ describe('location', () => {
     phone.locationProvider.promptResult = 'denied';
     dragMap({ center: BOAT, zoom: 14 });
 
-    await pressButton('Show my position');
+    await pressButton('Show my location');
 
     await expectMarkers(JAZZ_PIN);
     expect(screen.queryByRole('button', { name: 'Near me' })).not.toBeOnTheScreen();
@@ -262,7 +262,7 @@ describe('failures', () => {
   it('lists the plans under an explanation when tiles fail', async () => {
     await openMap({ ...createPhone(), MapView: FailedMapView });
 
-    expect(screen.getByText(/The map didn’t load/)).toBeOnTheScreen();
+    expect(screen.getByText(/The map didn't load/)).toBeOnTheScreen();
     expect(await screen.findByText(JAZZ.title)).toBeOnTheScreen();
   });
 
@@ -288,7 +288,7 @@ describe('failures', () => {
     await pressButton(MARKET_PIN);
 
     expect(
-      await screen.findByLabelText('Market, Free. We couldn’t load the details'),
+      await screen.findByLabelText("Market, Free. We couldn't load the details"),
     ).toBeOnTheScreen();
   });
 });

@@ -20,9 +20,9 @@ describe.each(PHONE_TIME_ZONES)('date labels with the phone in %s', (timeZone) =
     ['ca', 'short', 'Ds 3 abr'],
     ['en', 'long', 'Saturday 3 April'],
     ['es', 'long', 'Sábado 3 de abril'],
-    ['ca', 'long', 'Dissabte 3 d’abril'],
+    ['ca', 'long', "Dissabte 3 d'abril"],
     ['es', 'longWithYear', 'Sábado 3 de abril de 2027'],
-    ['ca', 'longWithYear', 'Dissabte 3 d’abril de 2027'],
+    ['ca', 'longWithYear', "Dissabte 3 d'abril de 2027"],
     ['ca', 'month', 'Abril'],
   ] as const)('formats a day in %s with style %s as "%s"', (language, style, expected) => {
     expect(formatDay('2027-04-03', style, language)).toBe(expected);

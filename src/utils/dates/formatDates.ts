@@ -42,7 +42,8 @@ const MAX_DAYS_WITHOUT_YEAR = 300;
 
 function formatUncapitalizedDay(day: Instant, style: DayStyle, language: Language): string {
   const format = DAY_FORMAT_OVERRIDES[language][style] ?? DAY_FORMATS[style];
-  return createMadridMoment(day, language).format(format).replaceAll('.', '');
+  // moment's locales have abbreviation periods and a curly apostrophe; the app's texts have neither.
+  return createMadridMoment(day, language).format(format).replaceAll('.', '').replace('’', "'");
 }
 
 export function capitalizeLabel(label: string): string {

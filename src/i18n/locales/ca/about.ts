@@ -24,7 +24,7 @@ export const about: Translations['about'] = {
     },
     location: {
       title: 'La teua ubicació',
-      body: "Només s'usa amb el teu permís, per a mostrar-te el que tens prop. S'arredonix a uns 100 metres abans d'arribar-nos i mai la guardem.",
+      body: "Només s'usa amb el teu permís, per a mostrar-te el que tens a prop. S'arredonix a uns 100 metres abans d'arribar-nos i mai la guardem.",
     },
     statistics: {
       title: 'Sense anuncis ni rastreig',
@@ -36,7 +36,7 @@ export const about: Translations['about'] = {
     },
     phone: {
       title: 'En el teu mòbil',
-      body: "Els plans recents i els guardats es queden en el mòbil perquè els lliges sense connexió. En tancar la sessió se n'esborren els teus plans guardats i els recordatoris.",
+      body: "Els plans recents i els guardats es queden en el mòbil perquè els lliges sense connexió. Quan tanques la sessió, els plans guardats i els recordatoris s'esborren del mòbil.",
     },
     deletion: {
       title: "Ves-te'n quan vulgues",
@@ -48,7 +48,7 @@ export const about: Translations['about'] = {
     },
     respect: {
       title: 'Amb respecte',
-      body: "No tolerem l'assetjament, l'odi, el contingut sexual o il·legal, la publicitat no desitjada ni les dades personals d'altres persones.",
+      body: "No tolerem l'assetjament, l'odi, el contingut sexual o il·legal, l'spam ni les dades personals d'altres persones.",
     },
     moderation: {
       title: 'Revisem el que es publica',

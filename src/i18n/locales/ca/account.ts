@@ -18,7 +18,7 @@ export const account: Translations['account'] = {
     upcoming: {
       title: 'No et perdes cap pla',
       message:
-        'Inicia sessió per a vore els teus plans guardats dia a dia, amb un avís abans de cada un.',
+        'Inicia sessió per a vore els teus plans guardats dia a dia, amb un recordatori abans de cada un.',
       codeMessage:
         'Escriu el codi que hem enviat a <bold>{{email}}</bold> per a vore els teus pròxims plans.',
     },
@@ -59,7 +59,7 @@ export const account: Translations['account'] = {
     },
     profile: {
       title: 'Fes teua València',
-      message: "Guarda plans, rep avisos i seguix creadors d'ací.",
+      message: "Guarda plans, rep recordatoris i seguix creadors d'ací.",
       codeMessage: 'Escriu el codi que hem enviat a <bold>{{email}}</bold> i ja estàs dins.',
     },
   },
@@ -69,7 +69,7 @@ export const account: Translations['account'] = {
     hint: "Sense contrasenya: t'enviem un codi, encara que siga la primera vegada.",
     enterCode: 'Ja tinc un codi',
     submit: 'Envia el codi',
-    terms: "En continuar acceptes <terms>l'avís de privacitat i les normes</terms>.",
+    terms: "Si continues, acceptes <terms>l'avís de privacitat i les normes</terms>.",
   },
   code: {
     title: 'Revisa el teu correu',
@@ -83,7 +83,7 @@ export const account: Translations['account'] = {
   },
   rateLimit: 'Podràs demanar un altre codi en {{countdown}}.',
   displayName: {
-    addTitle: 'Com et diem?',
+    addTitle: 'Com et diuen?',
     editTitle: 'El teu nom',
     message: 'Este nom acompanya el que publiques. El teu correu continua sent privat.',
     label: 'Nom públic',

@@ -12,7 +12,7 @@ export const collections: Translations['collections'] = {
   savePlan: 'Guarda {{title}}',
   savedPlan: 'Guardat: {{title}}',
   removePlan: "Lleva {{title}} d'esta col·lecció",
-  planRemoved: 'Pla llevat de la col·lecció',
+  planRemoved: 'Has llevat el pla de la col·lecció',
   addedToAppPlans: 'Afegit als teus plans',
   view: 'Mostra',
   anyDate: 'Qualsevol data',

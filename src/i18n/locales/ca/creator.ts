@@ -9,7 +9,7 @@ export const creator: Translations['creator'] = {
   manage: 'Gestiona',
   new: 'Nou',
   newPlan: 'Nou pla',
-  browsePlans: 'Mira els plans',
+  browsePlans: 'Explora plans',
   unavailable: {
     title: 'Esta pàgina ja no existix',
     message: "Qui la va crear ja no està en Eixim, però hi ha més gent d'ací amb plans per a tu.",

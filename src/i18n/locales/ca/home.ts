@@ -24,7 +24,7 @@ export const home: Translations['home'] = {
       message: 'Hem buscat a menys de 2\u00A0km. Lleva algun filtre per a vore més plans.',
     },
     search: {
-      title: 'No hi ha plans per a esta cerca',
+      title: 'No hi ha plans per a eixa cerca',
       message: 'Revisa el que has escrit o prova amb un lloc, un barri o un creador.',
     },
     filters: {

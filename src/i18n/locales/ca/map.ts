@@ -38,7 +38,7 @@ export const map: Translations['map'] = {
   loading: 'Buscant plans…',
   detailsUnavailable: 'No hem pogut carregar els detalls',
   notices: {
-    failed: 'El mapa no s’ha carregat. Ací tens els plans en una llista.',
+    failed: "El mapa no s'ha carregat. Ací tens els plans en una llista.",
     unavailable: 'El mapa no està disponible. Ací tens els plans en una llista.',
   },
   place: {

@@ -44,9 +44,9 @@ export const profile: Translations['profile'] = {
   },
   deleteAccount: {
     label: 'Elimina el compte',
-    title: 'Eliminar el compte?',
+    title: 'Vols eliminar el compte?',
     message:
-      "S'esborraran el teu correu, el nom, les col·leccions, els recordatoris, les ressenyes, les sol·licituds i a qui seguixes. No es pot desfer.",
+      "S'esborraran el teu correu, nom, col·leccions, recordatoris, ressenyes, sol·licituds i a qui seguixes. No es pot desfer.",
     creatorMessage:
       'També perdràs la teua pàgina, els esborranys i les fotos, i es retiraran els teus plans.',
     confirm: 'Elimina per sempre',

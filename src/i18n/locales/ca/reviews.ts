@@ -9,7 +9,7 @@ export const reviews: Translations['reviews'] = {
   ownReview: 'La teua ressenya',
   showMore: 'Mostra més ressenyes',
   empty: {
-    invitation: 'Encara no hi ha ressenyes. Hi has anat? Conta com va anar.',
+    invitation: 'Encara no hi ha ressenyes. Hi has estat? Conta com va anar.',
     ownPlan: 'El teu pla encara no té ressenyes.',
     blocked: 'Les ressenyes de les persones que has bloquejat estan ocultes.',
   },
@@ -35,7 +35,7 @@ export const reviews: Translations['reviews'] = {
     updated: 'Ressenya actualitzada',
   },
   menu: {
-    title: 'Ressenya escrita per {{name}}',
+    title: 'Ressenya: {{name}}',
     open: 'Opcions: {{title}}',
   },
   delete: {

@@ -9,11 +9,11 @@ export const calendar = {
   planCount_other: '{{count}} plans',
   venues: 'Places open',
   onlyVenues: 'Nothing is scheduled, but these places are open.',
-  monthFailed: "Couldn't load which days have plans.",
+  monthFailed: "We couldn't load the days with plans.",
   empty: {
     all: {
       title: 'A quiet day',
-      message: 'Nothing is on this day. The days with dots have plans.',
+      message: 'Nothing on this day. Days with dots have plans.',
       action: 'Browse plans',
     },
     saved: {

@@ -15,6 +15,6 @@ export const common = {
   undo: 'Undo',
   crash: {
     title: 'Something went wrong',
-    message: 'Eixim couldn’t show this screen. Your saved plans are safe.',
+    message: "Eixim couldn't show this screen. Your saved plans are safe.",
   },
 };

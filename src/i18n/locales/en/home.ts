@@ -6,8 +6,8 @@ export const home = {
   },
   seeAll: 'See all',
   seeAllOpenNow: 'See all places open now',
-  endOfList: 'That’s everything for now',
-  loadMoreFailed: 'We couldn’t load more plans.',
+  endOfList: "That's everything for now",
+  loadMoreFailed: "We couldn't load more plans.",
   empty: {
     today: {
       title: 'Nothing like that today',

@@ -29,7 +29,7 @@ export const plan = {
   },
   detail: {
     share: 'Share',
-    shareFailed: "Couldn't open the share options.",
+    shareFailed: "We couldn't open the share options.",
     photoPosition: 'Photo {{position}} of {{total}}',
     writtenIn: 'Original language: {{language}}',
     dates: 'Dates',
@@ -39,7 +39,7 @@ export const plan = {
     directions: 'Directions',
     website: 'Website',
     tickets: 'Tickets and information',
-    linkFailed: "Couldn't open that link.",
+    linkFailed: "We couldn't open that link.",
     followerCount_one: '{{count, number}} follower',
     followerCount_other: '{{count, number}} followers',
     noUpcomingDates: 'This plan has no upcoming dates.',

@@ -36,7 +36,7 @@ export const about: Translations['about'] = {
     },
     phone: {
       title: 'En tu móvil',
-      body: 'Los planes recientes y los guardados se quedan en tu móvil para que los leas sin conexión. Al cerrar sesión se borran de él tus planes guardados y tus recordatorios.',
+      body: 'Los planes recientes y los guardados se quedan en tu móvil para que los leas sin conexión. Al cerrar sesión, tus planes guardados y tus recordatorios se borran del móvil.',
     },
     deletion: {
       title: 'Vete cuando quieras',

@@ -18,7 +18,7 @@ export const account: Translations['account'] = {
     upcoming: {
       title: 'No te pierdas ningún plan',
       message:
-        'Inicia sesión para ver tus planes guardados día a día, con un aviso antes de cada uno.',
+        'Inicia sesión para ver tus planes guardados día a día, con un recordatorio antes de cada uno.',
       codeMessage:
         'Escribe el código que hemos enviado a <bold>{{email}}</bold> para ver tus próximos planes.',
     },
@@ -59,7 +59,7 @@ export const account: Translations['account'] = {
     },
     profile: {
       title: 'Haz tuya València',
-      message: 'Guarda planes, recibe avisos y sigue a creadores de aquí.',
+      message: 'Guarda planes, recibe recordatorios y sigue a creadores de aquí.',
       codeMessage:
         'Escribe el código que hemos enviado a <bold>{{email}}</bold> y ya estás dentro.',
     },
@@ -84,7 +84,7 @@ export const account: Translations['account'] = {
   },
   rateLimit: 'Podrás pedir otro código en {{countdown}}.',
   displayName: {
-    addTitle: '¿Cómo te llamamos?',
+    addTitle: '¿Cómo te llamas?',
     editTitle: 'Tu nombre',
     message: 'Este nombre acompaña a lo que publiques. Tu correo sigue siendo privado.',
     label: 'Nombre público',

@@ -9,14 +9,14 @@ export const calendar: Translations['calendar'] = {
   scopes: { all: 'Todos', saved: 'Mis planes' },
   planCount_one: '{{count}} plan',
   planCount_other: '{{count}} planes',
-  venues: 'Sitios que abren',
+  venues: 'Sitios abiertos',
   onlyVenues: 'No hay nada programado, pero estos sitios abren.',
-  monthFailed: 'No se han podido cargar los días con planes.',
+  monthFailed: 'No hemos podido cargar los días con planes.',
   empty: {
     all: {
       title: 'Un día tranquilo',
       message: 'Este día no hay nada. Los días con puntos tienen planes.',
-      action: 'Ver planes',
+      action: 'Explorar planes',
     },
     saved: {
       title: 'Nada guardado para este día',
@@ -35,7 +35,7 @@ export const calendar: Translations['calendar'] = {
     day: 'Día',
     time: 'Hora',
     addVisit: 'Añadir al calendario del móvil',
-    pastTime: 'Esa hora ya ha pasado. Elige otra más tarde.',
+    pastTime: 'Esa hora ya ha pasado. Elige otra.',
     nonexistentTime: 'Esa noche se adelanta el reloj, así que esa hora no existe.',
     eventPrice: 'Precio: {{price}}',
     added: 'Añadido a tu calendario',

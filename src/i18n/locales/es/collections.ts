@@ -3,7 +3,7 @@ import type { Translations } from '../en';
 export const collections: Translations['collections'] = {
   title: 'Colecciones',
   new: 'Nueva colección',
-  rename: 'Cambiar el nombre',
+  rename: 'Cambiar nombre',
   options: 'Opciones de la colección',
   planCount_one: '{{count}} plan',
   planCount_other: '{{count}} planes',
@@ -12,7 +12,7 @@ export const collections: Translations['collections'] = {
   savePlan: 'Guardar {{title}}',
   savedPlan: 'Guardado: {{title}}',
   removePlan: 'Quitar {{title}} de esta colección',
-  planRemoved: 'Plan quitado de la colección',
+  planRemoved: 'Has quitado el plan de la colección',
   addedToAppPlans: 'Añadido a tus planes',
   view: 'Ver',
   anyDate: 'Cualquier fecha',
@@ -43,7 +43,7 @@ export const collections: Translations['collections'] = {
     otherDateSaved: 'otra fecha guardada',
   },
   deletion: {
-    action: 'Eliminar la colección',
+    action: 'Eliminar colección',
     title: '¿Eliminar «{{name}}»?',
     message_zero: 'Está vacía, así que no perderás ningún plan.',
     message_one:

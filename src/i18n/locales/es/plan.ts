@@ -31,7 +31,7 @@ export const plan: Translations['plan'] = {
   },
   detail: {
     share: 'Compartir',
-    shareFailed: 'No se han podido abrir las opciones para compartir.',
+    shareFailed: 'No hemos podido abrir las opciones para compartir.',
     photoPosition: 'Foto {{position}} de {{total}}',
     writtenIn: 'Idioma original: {{language}}',
     dates: 'Fechas',
@@ -41,7 +41,7 @@ export const plan: Translations['plan'] = {
     directions: 'Cómo llegar',
     website: 'Página web',
     tickets: 'Entradas e información',
-    linkFailed: 'No se ha podido abrir el enlace.',
+    linkFailed: 'No hemos podido abrir el enlace.',
     followerCount_one: '{{count, number}} seguidor',
     followerCount_other: '{{count, number}} seguidores',
     noUpcomingDates: 'Este plan no tiene próximas fechas.',
@@ -50,6 +50,6 @@ export const plan: Translations['plan'] = {
   unavailable: {
     title: 'Ya no está disponible',
     message: 'Este plan se ha retirado. En València hay mucho más por hacer.',
-    action: 'Ver planes',
+    action: 'Explorar planes',
   },
 };
