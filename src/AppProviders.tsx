@@ -4,7 +4,6 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { StoreProvider } from '@/components/account/StoreProvider';
 import { ConfirmProvider } from '@/components/feedback/ConfirmProvider';
 import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
 import { ToastHost } from '@/components/feedback/ToastHost';
@@ -15,6 +14,7 @@ import type { AppServices } from '@/services/appServices';
 import { ServicesContext } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
 import { selectAppearance } from '@/store/slices/settingsSlice';
+import { StoreProvider } from '@/store/StoreProvider';
 import { ThemeProvider } from '@/theme';
 
 export function AppProviders({

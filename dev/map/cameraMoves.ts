@@ -1,6 +1,7 @@
 import { CITY_BOUNDS } from '@/constants/map';
-import { type Camera, clampValue, clampZoom, type Size } from '@/utils/geo/camera';
+import { type Camera, clampZoom, type Size } from '@/utils/geo/camera';
 import { offsetPosition, type Point } from '@/utils/geo/mercator';
+import { clampValue } from '@/utils/numbers/clampValue';
 
 /** Moves the center by `offset` points, without leaving the city. */
 export function panCamera({ center, zoom }: Camera, offset: Point): Camera {

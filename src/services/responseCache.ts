@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createTaskQueue } from '@/utils/async/createTaskQueue';
 import { getUtf8ByteCount, splitIntoChunks } from '@/utils/cache/textSize';
 
 /** Increment when the shape of a cached response changes. Other versions are deleted at launch. */
@@ -100,7 +101,7 @@ async function replaceEntry(partition: CachePartition, key: string, value: unkno
 
 /** A size-capped LRU cache of JSON values in AsyncStorage. Operations run in call order. */
 export class ResponseCache {
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly enqueueOperation = createTaskQueue();
 
   /** Resolves to undefined if the entry is absent or unreadable. */
   readResponse(partition: CachePartition, key: string): Promise<unknown> {
@@ -136,11 +137,5 @@ export class ResponseCache {
     return this.enqueueOperation(() =>
       operation().catch(() => deleteRows((storageKey) => storageKey.startsWith(indexKey))),
     );
-  }
-
-  private enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.queue.then(operation, operation);
-    this.queue = result;
-    return result;
   }
 }

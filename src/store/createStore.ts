@@ -77,11 +77,11 @@ export function createAppStore(services: AppServices): AppStore {
     store.dispatch(appStarted());
   });
 
-  async function dispose(): Promise<void> {
+  async function disposeStore(): Promise<void> {
     listenerMiddleware.clearListeners();
     store.dispatch(baseApi.util.resetApiState());
     await persistor.flush();
   }
 
-  return { ...store, rehydration, dispose };
+  return { ...store, rehydration, dispose: disposeStore };
 }

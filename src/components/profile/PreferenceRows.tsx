@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LANGUAGE_NAMES, LANGUAGES } from '@/i18n/language';
+import { LANGUAGE_OPTIONS } from '@/i18n/language';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import {
   appearanceSelected,
@@ -11,8 +11,6 @@ import {
 } from '@/store/slices/settingsSlice';
 
 import { OptionRow } from './OptionRow';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 const APPEARANCE_OPTIONS = [
   { value: 'system', icon: 'phone-portrait-outline' },

@@ -1,9 +1,9 @@
-import * as Haptics from 'expo-haptics';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/i18n/useLanguage';
 import type { AddEventResult, DeviceCalendar } from '@/services/deviceCalendar';
+import { playLightHaptic } from '@/services/haptics';
 import { useServices } from '@/services/ServicesContext';
 import { showToast } from '@/services/toast';
 import type { PlanDetailDto } from '@/store/api/api.generated';
@@ -64,7 +64,7 @@ export function useCalendarExport(plan: PlanDetailDto, onExported: () => void): 
       return;
     }
     if (result === 'added') {
-      void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+      playLightHaptic();
       void recordPlanEvent({ id: plan.id, planEventDto: { event: 'calendarAdd' } });
     }
     showToast({ message: t(`calendar.add.${result}`), tone: 'success' });

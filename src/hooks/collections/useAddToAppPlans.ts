@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import * as Haptics from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
 import { useRequireAccount } from '@/hooks/account/useRequireAccount';
 import { useRequireOnline } from '@/hooks/account/useRequireOnline';
 import { showErrorToast } from '@/services/errorToast';
+import { playLightHaptic } from '@/services/haptics';
 import { showToast } from '@/services/toast';
 import { useRecordPlanEventMutation } from '@/store/api/plansApi';
 import { useAppDispatch } from '@/store/hooks';
@@ -23,7 +23,7 @@ export function useAddToAppPlans(): (target: SaveTarget) => void {
   async function addToAppPlans(target: SaveTarget): Promise<void> {
     await dispatch(saveToDefaultCollection(target));
     void recordPlanEvent({ id: target.planId, planEventDto: { event: 'calendarAdd' } });
-    void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+    playLightHaptic();
     showToast({
       tone: 'success',
       message: t('collections.addedToAppPlans'),

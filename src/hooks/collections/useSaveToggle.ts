@@ -1,7 +1,6 @@
-import * as Haptics from 'expo-haptics';
-import { useRef } from 'react';
-
+import { useExclusiveTask } from '@/hooks/ui/useExclusiveTask';
 import { showErrorToast } from '@/services/errorToast';
+import { playLightHaptic } from '@/services/haptics';
 import { useAppDispatch } from '@/store/hooks';
 import type { SaveTarget } from '@/store/slices/collectionPickerSlice';
 import { removeSavedPlan, savePlan } from '@/store/thunks/savedPlanThunks';
@@ -19,7 +18,8 @@ export function useSaveToggle(
   target: SaveTarget,
 ): SaveToggle {
   const dispatch = useAppDispatch();
-  const isRequestPending = useRef(false);
+  // A save and a removal in flight together could reach the server in either order.
+  const runExclusively = useExclusiveTask();
   const savedPlans = Object.values(sections)
     .flat()
     .map(({ savedPlan }) => savedPlan)
@@ -27,20 +27,16 @@ export function useSaveToggle(
   const savedPlan = savedPlans.find(({ occurrenceId }) => occurrenceId === target.occurrenceId);
 
   async function toggleSave(): Promise<void> {
-    // Ignoring presses during a request makes a double tap one save, and keeps writes in order.
-    if (isRequestPending.current) return;
-    isRequestPending.current = true;
-    void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+    playLightHaptic();
     const write = savedPlan
       ? removeSavedPlan(savedPlan)
       : savePlan({ ...target, collectionId: collection.id });
     await dispatch(write).catch(showErrorToast);
-    isRequestPending.current = false;
   }
 
   return {
     isSaved: savedPlan !== undefined,
     isOtherDateSaved: !savedPlan && savedPlans.length > 0,
-    toggleSave,
+    toggleSave: () => runExclusively(toggleSave),
   };
 }

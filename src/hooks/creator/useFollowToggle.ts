@@ -1,10 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useRequireAccount } from '@/hooks/account/useRequireAccount';
 import { useRequireOnline } from '@/hooks/account/useRequireOnline';
+import { useExclusiveTask } from '@/hooks/ui/useExclusiveTask';
 import { showErrorToast } from '@/services/errorToast';
 import { showToast } from '@/services/toast';
 import type { PlanCreatorDto, UserDto } from '@/store/api/api.generated';
@@ -27,7 +27,7 @@ export function useFollowToggle(creator: PlanCreatorDto): FollowToggle {
   const { currentData: follows } = useListFollowsQuery(currentUser ? undefined : skipToken);
   const isFollowing = follows?.items.some(({ id }) => id === creator.id) ?? false;
   // A follow and an unfollow in flight together could reach the server in either order.
-  const isWritingRef = useRef(false);
+  const runExclusively = useExclusiveTask();
 
   function offerUndo(): void {
     showToast({
@@ -41,14 +41,14 @@ export function useFollowToggle(creator: PlanCreatorDto): FollowToggle {
 
   function writeFollow(user: UserDto): void {
     // A visitor who pressed Follow may have signed in as this creator.
-    if (isWritingRef.current || user.id === creator.id) return;
+    if (user.id === creator.id) return;
 
-    isWritingRef.current = true;
-    void dispatch(setFollowing(creator, !isFollowing))
-      .then(isFollowing ? offerUndo : undefined, showErrorToast)
-      .finally(() => {
-        isWritingRef.current = false;
-      });
+    void runExclusively(() =>
+      dispatch(setFollowing(creator, !isFollowing)).then(
+        isFollowing ? offerUndo : undefined,
+        showErrorToast,
+      ),
+    );
   }
 
   return {

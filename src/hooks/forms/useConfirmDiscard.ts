@@ -9,10 +9,10 @@ export function useConfirmDiscard(): (onDiscard: () => void) => Promise<void> {
 
   return async (onDiscard) => {
     const isConfirmed = await confirm({
-      title: t('creator.discard.title'),
-      message: t('creator.discard.message'),
-      confirmLabel: t('creator.discard.confirm'),
-      cancelLabel: t('creator.discard.cancel'),
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
       isDestructive: true,
     });
     if (isConfirmed) onDiscard();

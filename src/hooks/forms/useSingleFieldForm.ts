@@ -1,7 +1,7 @@
 import type { ClassConstructor } from 'class-transformer';
-import { useRef } from 'react';
 import { useController, useForm, useFormState, type FieldValues } from 'react-hook-form';
 
+import { useExclusiveTask } from '@/hooks/ui/useExclusiveTask';
 import { createFormResolver } from '@/utils/forms/createFormResolver';
 
 interface SingleFieldFormOptions<Model> {
@@ -34,8 +34,7 @@ export function useSingleFieldForm<Model extends FieldValues>({
   });
   const { field, fieldState } = useController({ control, name });
   const { isSubmitting } = useFormState({ control });
-  // `isSubmitting` changes only with the next render, which a double tap can precede.
-  const submissionRef = useRef<Promise<unknown> | null>(null);
+  const runExclusively = useExclusiveTask();
 
   const validateAndSubmit = handleSubmit(async (values) => {
     const message = await onSubmit(values[name]);
@@ -47,18 +46,11 @@ export function useSingleFieldForm<Model extends FieldValues>({
     field.onChange(value);
   }
 
-  function submitForm(): void {
-    if (submissionRef.current) return;
-    submissionRef.current = validateAndSubmit().finally(() => {
-      submissionRef.current = null;
-    });
-  }
-
   return {
     value: field.value,
     errorMessage: fieldState.error?.message,
     isSubmitting,
     setValue,
-    submitForm,
+    submitForm: () => runExclusively(validateAndSubmit),
   };
 }

@@ -2,7 +2,7 @@ import { useSavedPlans } from '@/hooks/collections/useSavedPlans';
 import type { PlanDetailDto, PlanSummaryDto } from '@/store/api/api.generated';
 import { selectCachedPlanSummary, useGetPlanQuery } from '@/store/api/plansApi';
 import { useAppSelector } from '@/store/hooks';
-import { getErrorCode } from '@/utils/errors/apiError';
+import { isUnknownIdError } from '@/utils/errors/apiError';
 
 import { useRefetchWhenStale } from './useRefetchWhenStale';
 
@@ -29,10 +29,7 @@ export function usePlanDetail(planId: string, initialOccurrenceId?: string): Pla
   );
   useRefetchWhenStale(query, loadedDetail && [loadedDetail]);
 
-  // VALIDATION_FAILED is the response to a link with a malformed id.
-  const errorCode = getErrorCode(error);
-  const isUnavailable =
-    errorCode === 'NOT_FOUND' || errorCode === 'VALIDATION_FAILED' || detail?.isAvailable === false;
+  const isUnavailable = isUnknownIdError(error) || detail?.isAvailable === false;
 
   // GET /plans/:id omits a cancelled occurrence, whereas the saved copy marks it.
   const initialOccurrence = detail?.occurrences.find(({ id }) => id === initialOccurrenceId);

@@ -8,6 +8,7 @@ import { StateView } from '@/components/feedback/StateView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useCollections } from '@/hooks/collections/useCollections';
+import { useBrowsePlansAction } from '@/hooks/plan/useBrowsePlansAction';
 import type { RootScreenProps } from '@/navigators/routeTypes';
 
 export function CollectionScreen({
@@ -15,6 +16,7 @@ export function CollectionScreen({
   navigation,
 }: RootScreenProps<'Collection'>): ReactElement {
   const { t } = useTranslation();
+  const browsePlansAction = useBrowsePlansAction();
   const { collections, error, refetch } = useCollections();
 
   if (!collections) {
@@ -60,10 +62,7 @@ export function CollectionScreen({
           icon="bookmark-outline"
           title={t('collections.noPlans.title')}
           message={t('collections.noPlans.message')}
-          action={{
-            label: t('collections.browsePlans'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-          }}
+          action={browsePlansAction}
         />
       ) : (
         <CollectionPlans contents={contents} onRefresh={refetch} />

@@ -11,17 +11,18 @@ import { StateView } from '@/components/feedback/StateView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useSavedPlans } from '@/hooks/collections/useSavedPlans';
+import { useBrowsePlansAction } from '@/hooks/plan/useBrowsePlansAction';
 import { useReminderTime } from '@/hooks/reminders/useReminderTime';
 import { useNow } from '@/hooks/time/useNow';
 import { useLanguage } from '@/i18n/useLanguage';
-import type { RootScreenProps } from '@/navigators/routeTypes';
 import { spacing } from '@/theme';
 import { formatDayHeading, formatUpcomingTime } from '@/utils/collections/formatSavedLabels';
 import type { DatedEntry } from '@/utils/collections/savedEntries';
 import { groupUpcomingByDay } from '@/utils/collections/upcomingDays';
 
-export function UpcomingScreen({ navigation }: RootScreenProps<'Upcoming'>): ReactElement {
+export function UpcomingScreen(): ReactElement {
   const { t } = useTranslation();
+  const browsePlansAction = useBrowsePlansAction();
   const language = useLanguage();
   const now = useNow();
   const { entries, error, refetch } = useSavedPlans();
@@ -43,10 +44,7 @@ export function UpcomingScreen({ navigation }: RootScreenProps<'Upcoming'>): Rea
           icon="time-outline"
           title={t('collections.upcoming.emptyTitle')}
           message={t('collections.upcoming.emptyMessage')}
-          action={{
-            label: t('collections.browsePlans'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-          }}
+          action={browsePlansAction}
         />
       </Screen>
     );

@@ -9,13 +9,15 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useBrowsePlansAction } from '@/hooks/plan/useBrowsePlansAction';
 import { usePlanList } from '@/hooks/plan/usePlanList';
 import type { RootScreenProps } from '@/navigators/routeTypes';
 import { useGetCreatorQuery } from '@/store/api/creatorsApi';
-import { getErrorCode } from '@/utils/errors/apiError';
+import { isUnknownIdError } from '@/utils/errors/apiError';
 
 export function CreatorScreen({ navigation, route }: RootScreenProps<'Creator'>): ReactElement {
   const { t } = useTranslation();
+  const browsePlansAction = useBrowsePlansAction();
   const { creatorId } = route.params;
   const currentUser = useCurrentUser();
   const {
@@ -27,19 +29,14 @@ export function CreatorScreen({ navigation, route }: RootScreenProps<'Creator'>)
   const planList = usePlanList({ creatorId });
   const isOwnPage = currentUser?.id === creatorId && currentUser.role === 'creator';
 
-  const errorCode = getErrorCode(error);
-  // A link with a malformed id fails validation.
-  if (errorCode === 'NOT_FOUND' || errorCode === 'VALIDATION_FAILED') {
+  if (isUnknownIdError(error)) {
     return (
       <Screen header={<ScreenHeader />} isScrollable>
         <StateView
           icon="person-outline"
           title={t('creator.unavailable.title')}
           message={t('creator.unavailable.message')}
-          action={{
-            label: t('creator.browsePlans'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-          }}
+          action={browsePlansAction}
         />
       </Screen>
     );

@@ -5,6 +5,7 @@ import { QueryErrorState } from '@/components/feedback/QueryErrorState';
 import { StateView } from '@/components/feedback/StateView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useBrowsePlansAction } from '@/hooks/plan/useBrowsePlansAction';
 import { usePlanDetail } from '@/hooks/plan/usePlanDetail';
 import { useReportPlanView } from '@/hooks/stats/useReportPlanView';
 import type { RootScreenProps } from '@/navigators/routeTypes';
@@ -12,11 +13,9 @@ import type { RootScreenProps } from '@/navigators/routeTypes';
 import { PlanDetailContent } from './PlanDetailContent';
 import { PlanDetailSkeleton } from './PlanDetailSkeleton';
 
-export function PlanDetailScreen({
-  route,
-  navigation,
-}: RootScreenProps<'PlanDetail'>): ReactElement {
+export function PlanDetailScreen({ route }: RootScreenProps<'PlanDetail'>): ReactElement {
   const { t } = useTranslation();
+  const browsePlansAction = useBrowsePlansAction();
   const { planId, occurrenceId } = route.params;
   const planState = usePlanDetail(planId, occurrenceId);
   const { summary, detail, isUnavailable, error, refetch } = planState;
@@ -44,10 +43,7 @@ export function PlanDetailScreen({
           icon="eye-off-outline"
           title={t('plan.unavailable.title')}
           message={t('plan.unavailable.message')}
-          action={{
-            label: t('plan.unavailable.action'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-          }}
+          action={browsePlansAction}
         />
       ) : (
         <QueryErrorState error={error} onRetry={refetch} />

@@ -5,14 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { FollowedCreatorRow } from '@/components/creator/FollowedCreatorRow';
 import { StateView } from '@/components/feedback/StateView';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
-import type { RootScreenProps } from '@/navigators/routeTypes';
+import { useBrowsePlansAction } from '@/hooks/plan/useBrowsePlansAction';
 import type { CreatorDto } from '@/store/api/api.generated';
 import { useListFollowsQuery } from '@/store/api/creatorsApi';
 
 import { PeopleListScreen } from './PeopleListScreen';
 
-export function FollowingScreen({ navigation }: RootScreenProps<'Following'>): ReactElement {
+export function FollowingScreen(): ReactElement {
   const { t } = useTranslation();
+  const browsePlansAction = useBrowsePlansAction();
   const currentUser = useCurrentUser();
   const followsQuery = useListFollowsQuery(currentUser ? undefined : skipToken);
 
@@ -27,10 +28,7 @@ export function FollowingScreen({ navigation }: RootScreenProps<'Following'>): R
           icon="people-outline"
           title={t('creator.following.emptyTitle')}
           message={t('creator.following.emptyMessage')}
-          action={{
-            label: t('creator.browsePlans'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-          }}
+          action={browsePlansAction}
         />
       }
     />

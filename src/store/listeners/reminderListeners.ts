@@ -12,6 +12,7 @@ import {
   syncReminders,
 } from '@/store/thunks/reminderThunks';
 import { planSaved } from '@/store/thunks/savedPlanThunks';
+import { createTaskQueue } from '@/utils/async/createTaskQueue';
 import { deriveReminders } from '@/utils/reminders/deriveReminders';
 
 const SYNC_INPUT_SELECTORS = [
@@ -24,7 +25,8 @@ const SYNC_INPUT_SELECTORS = [
 const isAppActivation = isAnyOf(appStarted, appForegrounded);
 
 export function addReminderListeners(startListening: AppStartListening): void {
-  let lastSync: Promise<void> = Promise.resolve();
+  // Each sync must see the result of the previous one.
+  const enqueueSync = createTaskQueue();
 
   startListening({
     predicate: (action, state, previousState) =>
@@ -36,13 +38,10 @@ export function addReminderListeners(startListening: AppStartListening): void {
         appStarted.match(action) ||
         selectReminderAccess(getState()) !== selectReminderAccess(getOriginalState());
 
-      async function runSync(): Promise<void> {
+      return enqueueSync(async () => {
         await dispatch(readSystemAccess());
         await dispatch(syncReminders(shouldRescheduleAll));
-      }
-      // Syncs run one at a time, also after a failed one, so that each sees the previous result.
-      lastSync = lastSync.then(runSync, runSync);
-      return lastSync;
+      });
     },
   });
 

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { UserDto } from '@/store/api/api.generated';
 
-export type SignOutReason = 'requested' | 'sessionExpired' | 'accountDeleted';
+type SignOutReason = 'requested' | 'sessionExpired' | 'accountDeleted';
 
 interface SessionState {
   user: UserDto | null;

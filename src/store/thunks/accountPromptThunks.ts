@@ -11,7 +11,7 @@ import type { AppThunk } from '@/store/storeTypes';
 
 export type PendingAction = (user: UserDto) => void;
 
-export function isPromptSatisfied(prompt: AccountPrompt, user: UserDto | null): user is UserDto {
+function isPromptSatisfied(prompt: AccountPrompt, user: UserDto | null): user is UserDto {
   return prompt.type === 'signIn' ? user !== null : Boolean(user?.displayName);
 }
 

@@ -1,11 +1,10 @@
 import {
   addDays,
   createMadridMoment,
+  DAYS_PER_WEEK,
   getWeekday,
   WEEKDAYS_FROM_MONDAY,
 } from '@/utils/dates/madridTime';
-
-const DAYS_PER_WEEK = WEEKDAYS_FROM_MONDAY.length;
 
 /** Returns the YYYY-MM that contains day. */
 export function getMonth(day: string): string {

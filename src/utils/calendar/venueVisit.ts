@@ -12,7 +12,7 @@ import { getDayRanges } from '@/utils/hours/weeklyHours';
 import type { EventSpan } from './calendarEvent';
 
 /** A Madrid wall-clock day and time. */
-export interface VenueVisit {
+interface VenueVisit {
   day: string;
   time: string;
 }

@@ -47,22 +47,22 @@ export function mergeCollisions(
   gap: number,
   placeGroup: (group: PinGroup) => PlacedGroup,
 ): PlacedGroup[] {
-  const kept: PlacedGroup[] = [];
+  const separateGroups: PlacedGroup[] = [];
   const mergedGroups = new Map<PlacedGroup, PinGroup>();
   for (const candidate of candidates) {
-    const target = kept.find(({ frame }) => hasCollision(frame, candidate.frame, gap));
+    const target = separateGroups.find(({ frame }) => hasCollision(frame, candidate.frame, gap));
     if (target) {
       const targetGroup = mergedGroups.get(target) ?? target.group;
       mergedGroups.set(target, mergePinGroups(targetGroup, candidate.group));
     } else {
-      kept.push(candidate);
+      separateGroups.push(candidate);
     }
   }
-  if (mergedGroups.size === 0) return kept;
+  if (mergedGroups.size === 0) return separateGroups;
 
   // A merged marker has another size and position, so it can collide in turn. Updating frames
   // between passes, not after each merge, keeps a merge from propagating across the whole screen.
-  const nextCandidates = kept.map((placed) => {
+  const nextCandidates = separateGroups.map((placed) => {
     const mergedGroup = mergedGroups.get(placed);
     return mergedGroup ? placeGroup(mergedGroup) : placed;
   });

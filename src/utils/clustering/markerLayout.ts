@@ -21,7 +21,7 @@ import type { LabelOptions } from './markerSize';
 import type { PinGroup } from './pinGroup';
 import { findPinGroups, type PinIndex } from './pinIndex';
 
-export const MAX_MARKER_COUNT = 60;
+const MAX_MARKER_COUNT = 60;
 
 const MIN_MARKER_GAP = 2;
 const MARKER_GAP_STEP = 16;

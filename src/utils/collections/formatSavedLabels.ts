@@ -7,13 +7,17 @@ import {
   formatRelativeDay,
   isYearRequired,
 } from '@/utils/dates/formatDates';
-import { getDayDifference, getMadridDay, HOUR_MS, MINUTE_MS } from '@/utils/dates/madridTime';
+import {
+  DAYS_PER_WEEK,
+  getDayDifference,
+  getMadridDay,
+  HOUR_MS,
+  MINUTE_MS,
+} from '@/utils/dates/madridTime';
 import { formatDayScheduleLabel } from '@/utils/plans/formatScheduleLabel';
 
 import type { DatedEntry } from './savedEntries';
 import { getUpcomingDay } from './upcomingDays';
-
-const DAYS_PER_WEEK = 7;
 
 /** "today", "Sat" within a week, or "23 Jan". */
 export function formatNextDay(

@@ -7,7 +7,7 @@ import type {
 import { hasPassed } from '@/utils/dates/madridTime';
 
 /** `upcoming` includes an occurrence that is running. */
-export type SavedEntryStatus = 'upcoming' | 'venue' | 'past' | 'cancelled' | 'unavailable';
+type SavedEntryStatus = 'upcoming' | 'venue' | 'past' | 'cancelled' | 'unavailable';
 
 /** A saved plan joined with its plan and the occurrence that it currently refers to. */
 export interface SavedEntry {
@@ -22,7 +22,7 @@ export interface DatedEntry extends SavedEntry {
 }
 
 /** A null `occurrenceId` ("Any date") follows the plan's next occurrence, and finally its last. */
-export function resolveSavedOccurrence(
+function resolveSavedOccurrence(
   plan: PlanDetailDto,
   occurrenceId: string | null,
   now: Date,

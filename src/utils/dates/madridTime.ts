@@ -6,6 +6,7 @@ export const CITY_TIME_ZONE = 'Europe/Madrid';
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const DAYS_PER_WEEK = 7;
 /** Weekday numbers (0 is Sunday) in display order. */
 export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 

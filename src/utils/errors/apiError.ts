@@ -3,7 +3,7 @@ import { AxiosError, isAxiosError, type AxiosResponse } from 'axios';
 import type { ErrorCode, ErrorDto } from '@/store/api/api.generated';
 
 /** `OFFLINE`: the phone has no connection. `NETWORK_ERROR`: no response came from the API. */
-export type ApiErrorCode = ErrorCode | 'OFFLINE' | 'NETWORK_ERROR';
+type ApiErrorCode = ErrorCode | 'OFFLINE' | 'NETWORK_ERROR';
 
 /** The `error` of every query and mutation. `statusCode` is absent when the API did not respond. */
 export interface ApiError extends Omit<ErrorDto, 'code' | 'statusCode'> {
@@ -17,6 +17,12 @@ export function isApiError(value: unknown): value is ApiError {
 
 export function getErrorCode(error: unknown): ApiErrorCode | undefined {
   return isApiError(error) ? error.code : undefined;
+}
+
+/** For a request by id. `VALIDATION_FAILED` is the response to a link with a malformed id. */
+export function isUnknownIdError(error: unknown): boolean {
+  const code = getErrorCode(error);
+  return code === 'NOT_FOUND' || code === 'VALIDATION_FAILED';
 }
 
 /** Returns the wait that a 429 asks for, and 0 for any other error. */

@@ -1,4 +1,5 @@
 import { MAX_ZOOM, MIN_ZOOM } from '@/constants/map';
+import { clampValue } from '@/utils/numbers/clampValue';
 
 import type { Bounds } from './bounds';
 import { offsetPosition, type Point, projectPosition, unprojectPoint } from './mercator';
@@ -23,10 +24,6 @@ export interface Viewport extends Size {
 
 /** The space kept around fitted bounds, so that the markers on their edges stay whole. */
 const FIT_PADDING = { x: 72, y: 50 };
-
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 export function clampZoom(zoom: number): number {
   return clampValue(zoom, MIN_ZOOM, MAX_ZOOM);

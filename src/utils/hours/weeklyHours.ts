@@ -4,16 +4,28 @@ import type { OpeningHoursDto, TimeRangeDto } from '@/store/api/api.generated';
 import { formatWeekday } from '@/utils/dates/formatDates';
 import { getWeekday, WEEKDAYS_FROM_MONDAY } from '@/utils/dates/madridTime';
 
-export interface WeeklyHoursRow {
+export const ALL_DAY_RANGE: TimeRangeDto = { opens: '00:00', closes: '00:00' };
+
+interface WeeklyHoursRow {
   weekdays: number[];
   weekdaysLabel: string;
   hoursLabel: string;
 }
 
+export function getWeekdayRanges(
+  openingHours: OpeningHoursDto[],
+  weekday: number,
+): OpeningHoursDto[] {
+  return openingHours.filter((row) => row.weekday === weekday);
+}
+
 /** Returns the rows that start on day. */
 export function getDayRanges(openingHours: OpeningHoursDto[], day: string): OpeningHoursDto[] {
-  const weekday = getWeekday(day);
-  return openingHours.filter((row) => row.weekday === weekday);
+  return getWeekdayRanges(openingHours, getWeekday(day));
+}
+
+export function isAllDayRange({ opens, closes }: TimeRangeDto): boolean {
+  return opens === ALL_DAY_RANGE.opens && closes === ALL_DAY_RANGE.closes;
 }
 
 /** "13:00–16:30, 20:00–01:00", "Open all day" or "Closed". */
@@ -22,24 +34,13 @@ export function formatHourRanges(ranges: TimeRangeDto[], language: Language): st
   if (ranges.length === 0) {
     return t('plan.hours.closed');
   }
-  if (ranges.some(({ opens, closes }) => opens === '00:00' && closes === '00:00')) {
+  if (ranges.some(isAllDayRange)) {
     return t('plan.hours.allDay');
   }
   return ranges
     .map(({ opens, closes }) => `${opens}–${closes}`)
     .sort()
     .join(', ');
-}
-
-export function formatWeekdayHours(
-  openingHours: OpeningHoursDto[],
-  weekday: number,
-  language: Language,
-): string {
-  return formatHourRanges(
-    openingHours.filter((row) => row.weekday === weekday),
-    language,
-  );
 }
 
 /** Lists the week from Monday, with consecutive weekdays that have equal hours in one row. */
@@ -49,7 +50,7 @@ export function groupWeeklyHours(
 ): WeeklyHoursRow[] {
   const groups: { weekdays: number[]; hoursLabel: string }[] = [];
   for (const weekday of WEEKDAYS_FROM_MONDAY) {
-    const hoursLabel = formatWeekdayHours(openingHours, weekday, language);
+    const hoursLabel = formatHourRanges(getWeekdayRanges(openingHours, weekday), language);
     const lastGroup = groups.at(-1);
     if (lastGroup?.hoursLabel === hoursLabel) {
       lastGroup.weekdays.push(weekday);

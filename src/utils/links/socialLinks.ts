@@ -14,7 +14,7 @@ const NETWORK_ICONS = new Map<string, IconName>([
 const LINK_PATTERN = /^https:\/\/(?:www\.|m\.)?([^/?#]+)([^?#]*)/i;
 const HANDLE_PATH_PATTERN = /^\/@?(?!watch\/?$|profile\.php$)([\w.-]+)\/?$/;
 
-export interface SocialLinkDescription {
+interface SocialLinkDescription {
   icon: IconName;
   host: string;
   /** The handle of a profile on a known network, otherwise the host. */

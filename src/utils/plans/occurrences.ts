@@ -1,7 +1,7 @@
 import type { OccurrenceDetailDto, OccurrenceDto } from '@/store/api/api.generated';
 import { DAY_MS, hasPassed } from '@/utils/dates/madridTime';
 
-export type OccurrencePhase = 'upcoming' | 'running' | 'ended';
+type OccurrencePhase = 'upcoming' | 'running' | 'ended';
 
 export function getOccurrencePhase(occurrence: OccurrenceDto, now: Date): OccurrencePhase {
   if (hasPassed(occurrence.effectiveEndsAt, now)) {

@@ -1,3 +1,5 @@
+import { clampValue } from '@/utils/numbers/clampValue';
+
 /** A day without activity keeps a stub, and any activity is taller than the stub. */
 const ZERO_BAR_HEIGHT = 2;
 const MIN_BAR_HEIGHT = 6;
@@ -15,7 +17,7 @@ export function getPeakIndex(values: number[]): number {
 }
 
 export function clampBarIndex(index: number, barCount: number): number {
-  return Math.min(Math.max(index, 0), barCount - 1);
+  return clampValue(index, 0, barCount - 1);
 }
 
 /** A touch that slides past either end selects the bar at that end. */

@@ -16,7 +16,6 @@ export const collections: Translations['collections'] = {
   addedToAppPlans: 'Afegit als teus plans',
   view: 'Mostra',
   anyDate: 'Qualsevol data',
-  browsePlans: 'Explora plans',
   statuses: {
     cancelled: 'Cancel·lat',
     unavailable: 'Ja no està disponible',

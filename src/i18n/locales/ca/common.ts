@@ -2,6 +2,7 @@ import type { Translations } from '../en';
 
 export const common: Translations['common'] = {
   back: 'Arrere',
+  browsePlans: 'Explora plans',
   cancel: 'Cancel·la',
   choose: 'Tria',
   clearField: 'Esborra «{{label}}»',
@@ -18,5 +19,11 @@ export const common: Translations['common'] = {
   crash: {
     title: 'Alguna cosa ha fallat',
     message: 'Eixim no ha pogut mostrar esta pantalla. No has perdut cap pla guardat.',
+  },
+  discard: {
+    title: 'Vols descartar els canvis?',
+    message: 'No es guardarà el que has canviat ací.',
+    confirm: 'Descarta',
+    cancel: 'Continua editant',
   },
 };

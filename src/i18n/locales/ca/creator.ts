@@ -46,12 +46,6 @@ export const creator: Translations['creator'] = {
     creatorsOnlyMessage: 'Envia la teua sol·licitud per a tindre una pàgina pròpia.',
     apply: 'Sol·licita-ho',
   },
-  discard: {
-    title: 'Vols descartar els canvis?',
-    message: 'No es guardarà el que has canviat ací.',
-    confirm: 'Descarta',
-    cancel: 'Continua editant',
-  },
   links: {
     title: 'Enllaços',
     hint: 'Fins a {{limit}}: les teues xarxes socials o la teua web.',

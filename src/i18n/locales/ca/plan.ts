@@ -50,6 +50,5 @@ export const plan: Translations['plan'] = {
   unavailable: {
     title: 'Ja no està disponible',
     message: "Este pla s'ha retirat. A València hi ha molt més per fer.",
-    action: 'Explora plans',
   },
 };

@@ -14,7 +14,6 @@ export const collections = {
   addedToAppPlans: 'Added to your plans',
   view: 'View',
   anyDate: 'Any date',
-  browsePlans: 'Browse plans',
   statuses: {
     cancelled: 'Cancelled',
     unavailable: 'No longer available',

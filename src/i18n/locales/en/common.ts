@@ -1,5 +1,6 @@
 export const common = {
   back: 'Back',
+  browsePlans: 'Browse plans',
   cancel: 'Cancel',
   choose: 'Choose',
   clearField: 'Clear “{{label}}”',
@@ -16,5 +17,11 @@ export const common = {
   crash: {
     title: 'Something went wrong',
     message: "Eixim couldn't show this screen. Your saved plans are safe.",
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: "What you've changed here won't be saved.",
+    confirm: 'Discard',
+    cancel: 'Keep editing',
   },
 };

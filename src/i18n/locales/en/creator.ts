@@ -44,12 +44,6 @@ export const creator = {
     creatorsOnlyMessage: 'Become a creator to get a page of your own.',
     apply: 'Apply',
   },
-  discard: {
-    title: 'Discard your changes?',
-    message: "What you've changed here won't be saved.",
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
   links: {
     title: 'Links',
     hint: 'Up to {{limit}}: your social profiles or your website.',

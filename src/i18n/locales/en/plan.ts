@@ -48,6 +48,5 @@ export const plan = {
   unavailable: {
     title: 'No longer available',
     message: "This plan has been taken down. There's plenty more going on in València.",
-    action: 'Browse plans',
   },
 };

@@ -16,7 +16,6 @@ export const collections: Translations['collections'] = {
   addedToAppPlans: 'Añadido a tus planes',
   view: 'Ver',
   anyDate: 'Cualquier fecha',
-  browsePlans: 'Explorar planes',
   statuses: {
     cancelled: 'Cancelado',
     unavailable: 'Ya no está disponible',

@@ -2,6 +2,7 @@ import type { Translations } from '../en';
 
 export const common: Translations['common'] = {
   back: 'Atrás',
+  browsePlans: 'Explorar planes',
   cancel: 'Cancelar',
   choose: 'Elige',
   clearField: 'Borrar «{{label}}»',
@@ -18,5 +19,11 @@ export const common: Translations['common'] = {
   crash: {
     title: 'Algo ha fallado',
     message: 'Eixim no ha podido mostrar esta pantalla. Tus planes guardados siguen ahí.',
+  },
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'No se guardará lo que has cambiado aquí.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
   },
 };

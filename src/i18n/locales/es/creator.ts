@@ -46,12 +46,6 @@ export const creator: Translations['creator'] = {
     creatorsOnlyMessage: 'Envía tu solicitud para tener tu propia página.',
     apply: 'Solicitarlo',
   },
-  discard: {
-    title: '¿Descartar los cambios?',
-    message: 'No se guardará lo que has cambiado aquí.',
-    confirm: 'Descartar',
-    cancel: 'Seguir editando',
-  },
   links: {
     title: 'Enlaces',
     hint: 'Hasta {{limit}}: tus redes sociales o tu web.',

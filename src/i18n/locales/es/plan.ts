@@ -50,6 +50,5 @@ export const plan: Translations['plan'] = {
   unavailable: {
     title: 'Ya no está disponible',
     message: 'Este plan se ha retirado. En València hay mucho más por hacer.',
-    action: 'Explorar planes',
   },
 };
