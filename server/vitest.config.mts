@@ -5,7 +5,9 @@ export default defineConfig({
   // SWC emits the decorator metadata that NestJS needs for injection and validation.
   plugins: [swc.vite({ module: { type: 'es6' } })],
   test: {
-    setupFiles: ['reflect-metadata'],
+    setupFiles: ['test/support/setup.ts'],
+    // Each file starts its own app on its own database, so a worker loads the modules only once.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 120_000,
     projects: [

@@ -1,4 +1,4 @@
-import { Client, DatabaseError, escapeIdentifier } from 'pg';
+import { Client, DatabaseError, escapeIdentifier, escapeLiteral } from 'pg';
 import { throwConnectionError } from '../src/database/database-unavailable.error';
 
 const MAINTENANCE_DATABASE_NAME = 'postgres';
@@ -10,8 +10,12 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return url.href;
 }
 
+function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
 function getQuotedDatabaseName(databaseUrl: string): string {
-  return escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+  return escapeIdentifier(getDatabaseName(databaseUrl));
 }
 
 async function runStatement(databaseUrl: string, statement: string): Promise<void> {
@@ -32,10 +36,17 @@ export function createDatabase(databaseUrl: string, templateUrl?: string): Promi
   );
 }
 
-export function dropDatabase(databaseUrl: string): Promise<void> {
-  return runStatement(
-    replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME),
-    `DROP DATABASE IF EXISTS ${getQuotedDatabaseName(databaseUrl)} WITH (FORCE)`,
+/** WITH (FORCE) would fail whenever autovacuum is connected, unless the role is a superuser. */
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  const maintenanceUrl = replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME);
+  await runStatement(
+    maintenanceUrl,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = ${escapeLiteral(getDatabaseName(databaseUrl))} AND usename = current_user`,
+  );
+  await runStatement(
+    maintenanceUrl,
+    `DROP DATABASE IF EXISTS ${getQuotedDatabaseName(databaseUrl)}`,
   );
 }
 
