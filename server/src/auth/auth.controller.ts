@@ -32,8 +32,11 @@ export class AuthController {
   @Post('verify')
   @HttpCode(HttpStatus.OK)
   @ApiOkResponse({ type: SignInResultDto })
-  verifySignInCode(@Body() body: VerifySignInCodeDto): Promise<SignInResultDto> {
-    return this.signInService.verifyCode(body);
+  verifySignInCode(
+    @Body() body: VerifySignInCodeDto,
+    @Ip() clientAddress: string,
+  ): Promise<SignInResultDto> {
+    return this.signInService.verifyCode(body, clientAddress);
   }
 
   @Post('refresh')

@@ -8,6 +8,7 @@ import { AccessTokensService } from './access-tokens.service';
 import { AuthController } from './auth.controller';
 import { AuthGuard } from './auth.guard';
 import { KeyedHasher } from './keyed-hasher';
+import { RefreshTokensService } from './refresh-tokens.service';
 import { SessionsRepository } from './sessions.repository';
 import { SessionsService } from './sessions.service';
 import { SignInCodesRepository } from './sign-in-codes.repository';
@@ -30,6 +31,7 @@ import { SignInService } from './sign-in.service';
   providers: [
     AccessTokensService,
     KeyedHasher,
+    RefreshTokensService,
     SessionsRepository,
     SessionsService,
     SignInCodesRepository,

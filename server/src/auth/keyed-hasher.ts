@@ -2,7 +2,13 @@ import { createHmac } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { Environment } from '../config/environment';
 
-type HashPurpose = 'email' | 'clientAddress' | 'signInCode' | 'refreshToken' | 'nextRefreshToken';
+type HashPurpose =
+  | 'email'
+  | 'clientAddress'
+  | 'signInCode'
+  | 'refreshToken'
+  | 'refreshTokenSignature'
+  | 'nextRefreshToken';
 
 /** HMAC-SHA256 under JWT_SECRET, so a copy of the database is not enough to brute-force a value. */
 @Injectable()

@@ -9,7 +9,7 @@ import type { Queryable } from '../database/queryable';
 import { AccessTokensService } from './access-tokens.service';
 import type { TokensDto } from './dto/tokens.dto';
 import { KeyedHasher } from './keyed-hasher';
-import { formatRefreshToken, parseSessionId } from './refresh-token';
+import { RefreshTokensService } from './refresh-tokens.service';
 import { SessionsRepository } from './sessions.repository';
 
 export const SESSION_IDLE_TIMEOUT_DAYS = 180;
@@ -20,13 +20,17 @@ export class SessionsService {
   constructor(
     private readonly sessionsRepository: SessionsRepository,
     private readonly accessTokensService: AccessTokensService,
+    private readonly refreshTokensService: RefreshTokensService,
     private readonly hasher: KeyedHasher,
     private readonly clock: Clock,
   ) {}
 
   async createSession(transaction: Queryable, userId: string): Promise<TokensDto> {
     const sessionId = randomUUID();
-    const refreshToken = formatRefreshToken(sessionId, randomBytes(REFRESH_SECRET_BYTES));
+    const refreshToken = this.refreshTokensService.signRefreshToken(
+      sessionId,
+      randomBytes(REFRESH_SECRET_BYTES),
+    );
     await this.sessionsRepository.insertSession(transaction, {
       sessionId,
       userId,
@@ -44,13 +48,13 @@ export class SessionsService {
    * request, receives the same one. Any older token indicates a stolen copy and revokes the session.
    */
   async refreshTokens(refreshToken: string): Promise<TokensDto> {
-    const sessionId = parseSessionId(refreshToken);
+    const sessionId = this.refreshTokensService.verifyRefreshToken(refreshToken);
     if (!sessionId) {
-      throw new ApiError(ErrorCode.INVALID_REFRESH_TOKEN, 'refreshToken is malformed');
+      throw new ApiError(ErrorCode.INVALID_REFRESH_TOKEN, 'refreshToken has an invalid signature');
     }
 
     const nextSecret = this.hasher.computeHash('nextRefreshToken', refreshToken);
-    const nextRefreshToken = formatRefreshToken(sessionId, nextSecret);
+    const nextRefreshToken = this.refreshTokensService.signRefreshToken(sessionId, nextSecret);
     const userId = await this.sessionsRepository.rotateRefreshToken({
       sessionId,
       presentedTokenHash: this.hasher.computeHash('refreshToken', refreshToken),
@@ -71,7 +75,7 @@ export class SessionsService {
 
   /** Also revokes the session's access tokens and deletes its device token. */
   async revokeSession(refreshToken: string): Promise<void> {
-    const sessionId = parseSessionId(refreshToken);
+    const sessionId = this.refreshTokensService.verifyRefreshToken(refreshToken);
     if (sessionId) {
       await this.sessionsRepository.deleteSession(sessionId);
     }

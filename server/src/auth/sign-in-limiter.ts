@@ -32,15 +32,13 @@ export class SignInLimiter {
 
   /** Counts the request against both limits, or throws 429 and counts it against neither. */
   async recordCodeRequest(email: string, clientAddress: string): Promise<void> {
-    // normalizeIp reduces an IPv6 address to its subnet, which one client controls entirely.
-    const addressHash = this.hasher.computeHash('clientAddress', normalizeIp(clientAddress));
     const addressWindow = {
       maxHitCount: this.environment.SIGN_IN_CODES_PER_ADDRESS_PER_HOUR,
       durationSeconds: HOUR_SECONDS,
     };
     await this.database.transaction(async (transaction) => {
       await this.recordHit(transaction, this.hashEmail(email), EMAIL_WINDOWS);
-      await this.recordHit(transaction, addressHash, [addressWindow]);
+      await this.recordHit(transaction, this.hashAddress(clientAddress), [addressWindow]);
     });
   }
 
@@ -54,8 +52,10 @@ export class SignInLimiter {
     return getWaitSeconds(hitTimes, EMAIL_WINDOWS, this.clock.getCurrentTime());
   }
 
-  async resetEmailLimit(transaction: Queryable, email: string): Promise<void> {
+  /** Resets the email's limit, and uncounts one request of the address, which many users can share. */
+  async recordSignIn(transaction: Queryable, email: string, clientAddress: string): Promise<void> {
     await this.limitsRepository.deleteHits(transaction, this.hashEmail(email));
+    await this.limitsRepository.deleteLatestHit(transaction, this.hashAddress(clientAddress));
   }
 
   @Cron(CronExpression.EVERY_HOUR)
@@ -81,6 +81,11 @@ export class SignInLimiter {
       );
     }
     await this.limitsRepository.insertHit(transaction, keyHash, now);
+  }
+
+  private hashAddress(clientAddress: string): Buffer {
+    // normalizeIp reduces an IPv6 address to its subnet, which one client controls entirely.
+    return this.hasher.computeHash('clientAddress', normalizeIp(clientAddress));
   }
 
   private hashEmail(email: string): Buffer {

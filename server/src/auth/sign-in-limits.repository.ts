@@ -27,7 +27,8 @@ export class SignInLimitsRepository {
   async deleteLatestHit(queryable: Queryable, keyHash: Buffer): Promise<void> {
     await queryable.query(
       `DELETE FROM sign_in_limit_hits WHERE id = (
-         SELECT id FROM sign_in_limit_hits WHERE key_hash = $1 ORDER BY hit_at DESC LIMIT 1
+         SELECT id FROM sign_in_limit_hits WHERE key_hash = $1
+         ORDER BY hit_at DESC LIMIT 1 FOR UPDATE SKIP LOCKED
        )`,
       [keyHash],
     );

@@ -69,13 +69,16 @@ export class SignInService {
     });
   }
 
-  async verifyCode({ email, code }: VerifySignInCodeDto): Promise<SignInResultDto> {
+  async verifyCode(
+    { email, code }: VerifySignInCodeDto,
+    clientAddress: string,
+  ): Promise<SignInResultDto> {
     const result = await this.database.transaction(async (transaction) => {
       const locale = await this.consumeCode(transaction, email, code);
       if (!locale) {
         return undefined;
       }
-      await this.limiter.resetEmailLimit(transaction, email);
+      await this.limiter.recordSignIn(transaction, email, clientAddress);
       const createdAt = this.clock.getCurrentTime();
       const user = await this.usersRepository.findOrCreateUser(transaction, {
         email,

@@ -80,7 +80,7 @@ export class Environment {
   @Type(() => Number)
   @Min(1)
   @IsInt()
-  WRITES_PER_ADDRESS_PER_MINUTE: number = 300;
+  WRITES_PER_ADDRESS_PER_MINUTE: number = 1200;
 
   @Type(() => Number)
   @Min(1)

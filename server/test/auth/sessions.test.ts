@@ -148,6 +148,20 @@ describe('POST /auth/refresh', () => {
   );
 });
 
+describe("a refresh token with the session's id and a wrong secret", () => {
+  it.each(['/auth/refresh', '/auth/sign-out'])(
+    'does not revoke the session at %s',
+    async (path) => {
+      const [sessionId] = user.refreshToken.split('.');
+      await testApp.api.post(path).send({ refreshToken: `${sessionId}.wrong-secret` });
+
+      const response = await refreshTokens(testApp, user.refreshToken);
+
+      expect(response.status).toBe(200);
+    },
+  );
+});
+
 describe('POST /auth/sign-out', () => {
   it('revokes the access token and the refresh token', async () => {
     await signOut(user.refreshToken).expect(204);

@@ -6,7 +6,7 @@ import { SignInService } from '../../src/auth/sign-in.service';
 import { LIMITS } from '../../src/common/limits';
 import { countByStatus, runInParallel } from '../support/parallel-requests';
 import { createTestApp, type TestApp } from '../support/test-app';
-import { EMAIL, getWrongCode, receiveCode, requestCode, verifyCode } from './auth-requests';
+import { EMAIL, getWrongCode, receiveCode, requestCode, signIn, verifyCode } from './auth-requests';
 
 const CODES_PER_ADDRESS = 8;
 const MINUTE_MS = 60_000;
@@ -105,6 +105,16 @@ describe('code requests per client address', () => {
     );
 
     expect(countByStatus(responses)).toEqual({ 200: CODES_PER_ADDRESS, 429: 2 });
+  });
+
+  it('does not count completed sign-ins, which many users can make from one address', async () => {
+    await runInParallel(CODES_PER_ADDRESS, () => signIn(testApp, `${randomUUID()}@example.com`));
+
+    const responses = await runInParallel(CODES_PER_ADDRESS + 1, () =>
+      requestCode(testApp, `${randomUUID()}@example.com`),
+    );
+
+    expect(countByStatus(responses)).toEqual({ 200: CODES_PER_ADDRESS, 429: 1 });
   });
 
   it('leaves other addresses unaffected', async () => {
