@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import type { INestApplicationContext } from '@nestjs/common';
 import sharp from 'sharp';
+import { encodePhoto } from '../../src/media/encode-photo';
 import { MediaService } from '../../src/media/media.service';
 import type { SamplePlan } from '../sample-data/sample-plan';
 import type { CreatorIds } from './seed-context';
@@ -18,7 +19,8 @@ export async function seedPhotos(
       const image = await sharp(join(COVERS_DIRECTORY, `${cover}.svg`))
         .png({ compressionLevel: 0 })
         .toBuffer();
-      const { photoKey } = await app.get(MediaService).storePhoto(creatorIds[creator], image);
+      const photo = await encodePhoto(image);
+      const { photoKey } = await app.get(MediaService).storePhoto(creatorIds[creator], photo);
       return [cover, photoKey] as const;
     }),
   );

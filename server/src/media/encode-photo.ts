@@ -1,8 +1,5 @@
 import sharp, { type OutputInfo, type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
-import { ApiError } from '../common/errors/api-error';
-import { ErrorCode } from '../common/errors/error-code';
-import { FieldErrorCode } from '../common/errors/field-error-code';
 import { LIMITS } from '../common/limits';
 import { getVariantWidths, MAX_PHOTO_WIDTH } from './photo';
 
@@ -16,6 +13,16 @@ export interface EncodedPhoto {
   height: number;
   thumbhash: string;
   variants: PhotoVariant[];
+}
+
+/** Not an ApiError, which would make the worker process load NestJS. */
+export class InvalidPhotoError extends Error {
+  constructor(
+    readonly code: 'PHOTO_UNREADABLE' | 'PHOTO_TOO_MANY_PIXELS',
+    message: string,
+  ) {
+    super(message);
+  }
 }
 
 interface Bitmap {
@@ -57,9 +64,7 @@ async function validateHeader(input: Buffer): Promise<void> {
   const limit = LIMITS.photoPixels;
   if (width * height > limit) {
     const message = `file (${width}x${height}) must have at most ${limit} pixels`;
-    throw new ApiError(ErrorCode.PHOTO_TOO_MANY_PIXELS, message, {
-      fieldErrors: [{ field: 'file', code: FieldErrorCode.TOO_LARGE, message, limit }],
-    });
+    throw new InvalidPhotoError('PHOTO_TOO_MANY_PIXELS', message);
   }
 }
 
@@ -91,8 +96,8 @@ function openBitmap({ data, info: { width, height, channels } }: Bitmap): Sharp 
 }
 
 function throwUnreadableError(): never {
-  const message = 'file must be a complete JPEG, PNG or WebP image';
-  throw new ApiError(ErrorCode.PHOTO_UNREADABLE, message, {
-    fieldErrors: [{ field: 'file', code: FieldErrorCode.INVALID, message }],
-  });
+  throw new InvalidPhotoError(
+    'PHOTO_UNREADABLE',
+    'file must be a complete JPEG, PNG or WebP image',
+  );
 }

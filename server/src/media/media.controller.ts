@@ -43,14 +43,14 @@ export class MediaController {
   @ApiCreatedResponse({ type: PhotoDto })
   uploadPhoto(
     @CurrentUser() user: AuthenticatedUser,
-    @UploadedFile() file?: { buffer: Buffer },
+    @UploadedFile() file?: { path: string },
   ): Promise<PhotoDto> {
     if (!file) {
       throw createValidationError([
         { field: 'file', code: FieldErrorCode.REQUIRED, message: 'file is required' },
       ]);
     }
-    return this.mediaService.storePhoto(user.id, file.buffer);
+    return this.mediaService.storeUpload(user.id, file.path);
   }
 
   @Get(':photoKey/:width.webp')

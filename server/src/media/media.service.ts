@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
 import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { Clock } from '../common/clock';
@@ -6,9 +7,11 @@ import { createValidationError } from '../common/errors/api-error';
 import { FieldErrorCode } from '../common/errors/field-error-code';
 import { Environment } from '../config/environment';
 import type { Queryable } from '../database/queryable';
+import { AccountDeletedError } from '../users/account-deleted.error';
 import type { PhotoDto } from './dto/photo.dto';
-import { encodePhoto } from './encode-photo';
+import type { EncodedPhoto } from './encode-photo';
 import { toPhotoDto } from './photo';
+import { PhotoEncoder } from './photo-encoder';
 import { PhotoStorage } from './photo-storage';
 import { PhotosRepository } from './photos.repository';
 
@@ -18,17 +21,29 @@ const UNUSED_PHOTO_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 export class MediaService {
   constructor(
     private readonly photosRepository: PhotosRepository,
+    private readonly photoEncoder: PhotoEncoder,
     private readonly photoStorage: PhotoStorage,
     private readonly environment: Environment,
     private readonly clock: Clock,
   ) {}
 
-  async storePhoto(ownerId: string, input: Buffer): Promise<PhotoDto> {
-    const { variants, ...metadata } = await encodePhoto(input);
+  /** Deletes the temporary file at `uploadPath`, whether or not it is a valid photo. */
+  async storeUpload(ownerId: string, uploadPath: string): Promise<PhotoDto> {
+    const photo = await this.photoEncoder.encodeFile(uploadPath).finally(() => rm(uploadPath));
+    return this.storePhoto(ownerId, photo);
+  }
+
+  async storePhoto(ownerId: string, { variants, ...metadata }: EncodedPhoto): Promise<PhotoDto> {
     const photo = { photoKey: randomUUID(), ...metadata };
     // The row comes first, so that the clean-up finds the files of an interrupted write.
     await this.photosRepository.insertPhoto(ownerId, photo, this.clock.getCurrentTime());
     await this.photoStorage.writeVariants(photo.photoKey, variants);
+
+    // An account deletion that ran meanwhile could not remove files that did not exist yet.
+    if (!(await this.photosRepository.hasOwner(photo.photoKey))) {
+      await this.photoStorage.deleteVariants(photo.photoKey);
+      throw new AccountDeletedError();
+    }
     return toPhotoDto(photo, this.environment.PUBLIC_URL);
   }
 

@@ -1,3 +1,4 @@
+import { tmpdir } from 'node:os';
 import {
   type CallHandler,
   type ExecutionContext,
@@ -11,9 +12,10 @@ import { ErrorCode } from '../common/errors/error-code';
 import { FieldErrorCode } from '../common/errors/field-error-code';
 import { LIMITS } from '../common/limits';
 
-/** Reads the multipart field `file` into memory, and reports parser failures as client errors. */
+/** Streams the multipart field `file` to a temporary file, so a queued upload holds no memory. */
 @Injectable()
 export class PhotoUploadInterceptor extends FileInterceptor('file', {
+  dest: tmpdir(),
   limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 0 },
 }) {
   override async intercept(
@@ -23,6 +25,8 @@ export class PhotoUploadInterceptor extends FileInterceptor('file', {
     try {
       return await super.intercept(context, next);
     } catch (error) {
+      // A failed write of the temporary file is the server's fault, not the request's.
+      if (error instanceof Error && 'syscall' in error) throw error;
       throw error instanceof PayloadTooLargeException
         ? createTooLargeError()
         : new ApiError(

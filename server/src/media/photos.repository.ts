@@ -7,12 +7,21 @@ import type { Photo } from './photo';
 export class PhotosRepository {
   constructor(private readonly database: Database) {}
 
+  /** Inserts nothing if the owner's account has been deleted. */
   async insertPhoto(ownerId: string, photo: Photo, now: Date): Promise<void> {
     await this.database.query(
       `INSERT INTO photos (photo_key, owner_id, width, height, thumbhash, unused_since)
-       VALUES ($1, $2, $3, $4, $5, $6)`,
+       SELECT $1, id, $3, $4, $5, $6 FROM users WHERE id = $2 FOR KEY SHARE`,
       [photo.photoKey, ownerId, photo.width, photo.height, photo.thumbhash, now],
     );
+  }
+
+  async hasOwner(photoKey: string): Promise<boolean> {
+    const { rowCount } = await this.database.query(
+      'SELECT FROM photos WHERE photo_key = $1 AND owner_id IS NOT NULL',
+      [photoKey],
+    );
+    return rowCount === 1;
   }
 
   async listPhotos(photoKeys: string[]): Promise<Photo[]> {

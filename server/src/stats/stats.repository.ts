@@ -53,6 +53,17 @@ export class StatsRepository {
     );
   }
 
+  /** Retracts every counted save in the user's collections, ahead of their deletion. */
+  async decrementUserSaves(transaction: Queryable, userId: string): Promise<void> {
+    const { rows: planDays } = await transaction.query<PlanDay>(
+      `SELECT DISTINCT plan_id AS "planId", counted_on AS day
+       FROM saved_plans JOIN collections ON collections.id = collection_id
+       WHERE user_id = $1 AND counted_on IS NOT NULL`,
+      [userId],
+    );
+    await this.decrementSaves(transaction, planDays);
+  }
+
   async listDayStats(creatorId: string, { firstDay, lastDay }: DayRange): Promise<DayStatsDto[]> {
     const { rows } = await this.database.query<DayStatsDto>(
       `SELECT day, ${SUM_COLUMNS}

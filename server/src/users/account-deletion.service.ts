@@ -1,6 +1,7 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { MediaService } from '../media/media.service';
 import { PlanPublisher } from '../plans/plan-publisher';
+import { StatsRepository } from '../stats/stats.repository';
 import { AccountTransactions } from './account-transactions';
 import { UsersRepository } from './users.repository';
 
@@ -11,6 +12,7 @@ export class AccountDeletionService {
   constructor(
     private readonly accountTransactions: AccountTransactions,
     private readonly usersRepository: UsersRepository,
+    private readonly statsRepository: StatsRepository,
     private readonly planPublisher: PlanPublisher,
     private readonly mediaService: MediaService,
   ) {}
@@ -18,6 +20,7 @@ export class AccountDeletionService {
   async deleteAccount(userId: string): Promise<void> {
     await this.accountTransactions.runDeletion(userId, async (transaction) => {
       await this.planPublisher.archiveCreatorPlans(transaction, userId);
+      await this.statsRepository.decrementUserSaves(transaction, userId);
       await this.usersRepository.deleteUser(transaction, userId);
     });
 

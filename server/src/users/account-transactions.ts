@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import type { Queryable } from '../database/queryable';
+import { AccountDeletedError } from './account-deleted.error';
 import type { UserDto } from './dto/user.dto';
-import { requireUser } from './require-user';
 import { UsersRepository } from './users.repository';
 
 type AccountOperation<Result> = (transaction: Queryable, user: UserDto) => Promise<Result>;
@@ -41,7 +41,10 @@ export class AccountTransactions {
   ): Promise<Result> {
     return this.database.transaction(async (transaction) => {
       await transaction.query(lockStatement);
-      const user = requireUser(await this.usersRepository.lockUser(transaction, userId));
+      const user = await this.usersRepository.lockUser(transaction, userId);
+      if (!user) {
+        throw new AccountDeletedError();
+      }
       return operation(transaction, user);
     });
   }

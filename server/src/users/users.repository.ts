@@ -69,6 +69,11 @@ export class UsersRepository {
 
   /** Foreign keys cascade to everything that the user owns, except plans and photos. */
   async deleteUser(transaction: Queryable, userId: string): Promise<void> {
+    // A reviewer's reason is a message to the creator, and can contain their name.
+    await transaction.query(
+      'DELETE FROM plan_archivals WHERE plan_id IN (SELECT id FROM plans WHERE creator_id = $1)',
+      [userId],
+    );
     await transaction.query('DELETE FROM users WHERE id = $1', [userId]);
   }
 }

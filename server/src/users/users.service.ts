@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import type { AuthenticatedUser } from '../common/access/current-user.decorator';
+import { AccountDeletedError } from './account-deleted.error';
 import { AccountTransactions } from './account-transactions';
 import { DeviceTokensRepository } from './device-tokens.repository';
 import type { UpdateUserDto, UserDto } from './dto/user.dto';
-import { requireUser } from './require-user';
 import { UsersRepository } from './users.repository';
 
 @Injectable()
@@ -15,7 +15,11 @@ export class UsersService {
   ) {}
 
   async getUser(userId: string): Promise<UserDto> {
-    return requireUser(await this.usersRepository.findUser(userId));
+    const user = await this.usersRepository.findUser(userId);
+    if (!user) {
+      throw new AccountDeletedError();
+    }
+    return user;
   }
 
   updateUser(

@@ -1,6 +1,7 @@
 import type { INestApplicationContext } from '@nestjs/common';
 import sharp, { type Sharp } from 'sharp';
 import type { PhotoDto } from '../../src/media/dto/photo.dto';
+import { encodePhoto } from '../../src/media/encode-photo';
 import { MediaService } from '../../src/media/media.service';
 
 interface ImageSize {
@@ -16,5 +17,6 @@ export async function createPhoto(
   app: INestApplicationContext,
   { ownerId, ...size }: ImageSize & { ownerId: string },
 ): Promise<PhotoDto> {
-  return app.get(MediaService).storePhoto(ownerId, await buildImage(size).jpeg().toBuffer());
+  const photo = await encodePhoto(await buildImage(size).jpeg().toBuffer());
+  return app.get(MediaService).storePhoto(ownerId, photo);
 }

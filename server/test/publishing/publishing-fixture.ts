@@ -31,6 +31,13 @@ export class PublishingFixture {
     return createPendingPlan(this.testApp.app, { creatorId: this.creator.id, ...overrides });
   }
 
+  uploadFile(data: Buffer): Test {
+    return this.testApp.api
+      .post('/media')
+      .set(this.creator.headers)
+      .attach('file', data, 'photo.jpg');
+  }
+
   savePlan(planId: string, body: object): Test {
     return this.testApp.api.put(`/me/plans/${planId}`).set(this.creator.headers).send(body);
   }

@@ -94,6 +94,16 @@ describe('a plan that a reviewer archived', () => {
     ]);
   });
 
+  it("loses the reason, which addresses the creator, with the creator's account", async () => {
+    const { api, database } = fixture.testApp;
+    const { id } = await fixture.createLivePlan();
+    await fixture.archivePlan(id, 'Neus, the venue closed.');
+
+    await api.delete('/me').set(fixture.creator.headers).expect(204);
+
+    expect(await findTablesContaining(database, 'Neus')).toEqual([]);
+  });
+
   it('is published again by a new approval', async () => {
     const { id } = await fixture.createLivePlan();
     await fixture.archivePlan(id);

@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import { parse } from 'node:path';
 import { describe, expect, inject, it, onTestFinished } from 'vitest';
 import { MIGRATIONS_DIRECTORY } from '../../src/database/apply-migrations';
-import { createPhoto } from '../factories/photo';
+import { buildImage, createPhoto } from '../factories/photo';
 import { createPublishedPlan } from '../factories/plan';
 import { createUser } from '../factories/user';
 import { cloneDatabase } from '../support/scratch-database';
@@ -30,6 +30,17 @@ describe('dist/main.js', () => {
     expect(response.body.items[0].coverPhoto.variants).toEqual([
       { width: 60, url: `https://api.example.com/media/${photoKey}/60.webp` },
     ]);
+  });
+
+  it('encodes an upload with the built worker', async () => {
+    const { app, startServer } = await createDeployment();
+    const { headers } = await createUser(app, { role: 'creator' });
+    const file = await buildImage({ width: 60 }).jpeg().toBuffer();
+    const server = await startServer();
+
+    const response = await server.api.post('/media').set(headers).attach('file', file, 'photo.jpg');
+
+    expect(response.body).toMatchObject({ width: 60 });
   });
 
   it('exits and names every missing variable', () => {

@@ -133,11 +133,13 @@ describe('GET /me/stats', () => {
 });
 
 describe('save counter', () => {
+  let member: TestUser;
   let client: CollectionsClient;
   let collectionIds: string[];
 
   beforeEach(async () => {
-    client = new CollectionsClient(testApp, await createUser(testApp.app));
+    member = await createUser(testApp.app);
+    client = new CollectionsClient(testApp, member);
     collectionIds = await runInParallel(3, (index) => client.createCollection(`List ${index}`));
     await Promise.all(collectionIds.map((id) => client.savePlan(id, planId).expect(200)));
   });
@@ -171,6 +173,12 @@ describe('save counter', () => {
 
   it('retracts the save with the last collection', async () => {
     await Promise.all(collectionIds.map((id) => client.deleteCollection(id).expect(204)));
+
+    expect(await getSaveCount()).toBe(0);
+  });
+
+  it("retracts the save with the user's account", async () => {
+    await testApp.api.delete('/me').set(member.headers).expect(204);
 
     expect(await getSaveCount()).toBe(0);
   });

@@ -1,11 +1,10 @@
 import { readdir } from 'node:fs/promises';
 import type { Test } from 'supertest';
-import sharp from 'sharp';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
-import { MediaService } from '../../src/media/media.service';
 import { EMAIL, getMe, refreshTokens, signIn } from '../auth/auth-requests';
 import { CollectionsClient } from '../collections/collections-client';
 import { followCreator, getFollowerCount } from '../creators/follow-requests';
+import { createPhoto } from '../factories/photo';
 import { createPublishedPlan } from '../factories/plan';
 import { createUser, type TestUser } from '../factories/user';
 import { getPlanRating, writeReview } from '../reviews/review-requests';
@@ -31,14 +30,6 @@ beforeEach(async () => {
 
 function deleteAccount(user: TestUser): Test {
   return testApp.api.delete('/me').set(user.headers);
-}
-
-async function storePhoto(owner: TestUser): Promise<string> {
-  const image = sharp({ create: { width: 600, height: 400, channels: 3, background: 'orange' } });
-  const photo = await testApp.app
-    .get(MediaService)
-    .storePhoto(owner.id, await image.jpeg().toBuffer());
-  return photo.photoKey;
 }
 
 async function listPhotoFiles(photoKey: string): Promise<string[]> {
@@ -86,7 +77,7 @@ describe('DELETE /me for a creator who used every feature', () => {
     const { api, app } = testApp;
     user = await createUser(app, { email: EMAIL, displayName: NAME });
     await becomeCreator(user);
-    photoKey = await storePhoto(user);
+    photoKey = (await createPhoto(app, { ownerId: user.id })).photoKey;
     const content = {
       body: `Book at ${EMAIL}`,
       recommendation: `Ask for ${NAME}`,
@@ -118,12 +109,12 @@ describe('DELETE /me for a creator who used every feature', () => {
   );
 
   it("removes the user's photo files and no others", async () => {
-    const otherPhotoKey = await storePhoto(otherCreator);
+    const otherPhoto = await createPhoto(testApp.app, { ownerId: otherCreator.id });
 
     await deleteAccount(user);
 
     expect(await listPhotoFiles(photoKey)).toEqual([]);
-    expect(await listPhotoFiles(otherPhotoKey)).not.toEqual([]);
+    expect(await listPhotoFiles(otherPhoto.photoKey)).not.toEqual([]);
   });
 
   it('revokes the tokens at once', async () => {
