@@ -1,7 +1,15 @@
 import { Injectable } from '@nestjs/common';
+import type { PlanDetailDto } from '../plans/dto/plan-detail.dto';
 import { PlanReader } from '../plans/plan-reader';
 import type { SavedPlanListDto } from './dto/saved-plan.dto';
 import { SavedPlansRepository } from './saved-plans.repository';
+
+/** An archived plan was taken down, so its savers get only what its card needs. */
+function redactArchivedPlan(plan: PlanDetailDto): PlanDetailDto {
+  return plan.isAvailable
+    ? plan
+    : { ...plan, body: '', recommendation: '', websiteUrl: null, photos: [] };
+}
 
 @Injectable()
 export class SavedPlansReader {
@@ -13,7 +21,7 @@ export class SavedPlansReader {
   async listSavedPlans(userId: string): Promise<SavedPlanListDto> {
     const items = await this.savedPlansRepository.listSavedPlans(userId);
     const planIds = new Set(items.map((item) => item.planId));
-    const plans = await this.planReader.listPlanDetails([...planIds]);
+    const plans = (await this.planReader.listPlanDetails([...planIds])).map(redactArchivedPlan);
     await this.addCancelledOccurrences({ items, plans });
     return { items, plans };
   }

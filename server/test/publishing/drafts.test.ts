@@ -45,6 +45,12 @@ describe('saving a draft', () => {
     expect(await fixture.getMyPlan(id)).toMatchObject({ title: 'Torno', venueName: null });
   });
 
+  it('clears websiteUrl when it is blank', async () => {
+    const response = await fixture.savePlan(randomUUID(), { websiteUrl: ' ' });
+
+    expect(response.body).toMatchObject({ status: 'draft', websiteUrl: null });
+  });
+
   it('returns the photos in the saved order', async () => {
     const [first, second] = await runInParallel(2, () =>
       createPhoto(fixture.testApp.app, { ownerId: fixture.creator.id }),

@@ -179,6 +179,17 @@ describe("a member's saved date", () => {
     });
   });
 
+  it("no longer carries the plan's texts once a reviewer archives it", async () => {
+    await fixture.archivePlan(livePlan.id);
+
+    expect(await getSavedPlan()).toMatchObject({
+      title: livePlan.title,
+      body: '',
+      recommendation: '',
+      websiteUrl: null,
+    });
+  });
+
   it('is marked as unavailable when the plan is archived', async () => {
     await fixture.deletePlan(livePlan.id);
 

@@ -1,3 +1,4 @@
+import { Transform } from 'class-transformer';
 import { AreaId } from '../../areas/areas';
 import { Language, PlanCategory } from '../../common/enums';
 import { LIMITS } from '../../common/limits';
@@ -80,6 +81,9 @@ export class SavePlanDraftDto {
   @NumberProperty(DRAFT_PRICE)
   priceMax?: number | null;
 
+  @Transform(({ value }: { value: unknown }) =>
+    typeof value === 'string' ? value.trim() || null : value,
+  )
   @LinkProperty(DRAFT_FIELD)
   websiteUrl?: string | null;
 
