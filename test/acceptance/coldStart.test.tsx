@@ -14,18 +14,12 @@ import type { FakeServices } from '@test/support/fakeServices';
 import { openTab, pressButton } from '@test/support/interactions';
 import { quitApp } from '@test/support/quitApp';
 import { completeSignIn, signOutFromProfile } from '@test/support/signInSteps';
+import { stallRequests } from '@test/support/stallRequests';
 import { readStoredText } from '@test/support/testStore';
 
 const JAZZ = { title: 'Jazz', body: 'Two sets in a cellar.', priceMin: 17 };
 
 setUpServer();
-
-/** Leaves the requests whose path matches `pathPattern` unanswered. */
-function stallRequests(phone: FakeServices, pathPattern: RegExp): void {
-  phone.httpClient.interceptors.request.use((request) =>
-    pathPattern.test(request.url ?? '') ? new Promise(() => undefined) : request,
-  );
-}
 
 /** Launches the app as a visitor and waits until Home shows Jazz. */
 async function browseHome(): Promise<FakeServices> {
@@ -113,7 +107,7 @@ describe('a cold start with a cache', () => {
   it('shows plans before any request returns', async () => {
     const phone = await browseHome();
     await quitApp();
-    stallRequests(phone, /.*/);
+    stallRequests(phone);
 
     await launchApp(phone);
 
@@ -139,7 +133,7 @@ describe('a cold start without a cache', () => {
     await testApi.createPublishedPlan(JAZZ);
     const phone = await createSignedInPhone();
     await setCurrentTime('2027-02-09T14:00:00Z');
-    stallRequests(phone, /^(?!\/plans$)/);
+    stallRequests(phone, ({ url }) => url !== '/plans');
 
     await launchApp(phone);
 
@@ -162,7 +156,7 @@ describe('a second user of the phone', () => {
     await openTab('Collections');
     await screen.findByText('Date nights');
     await signOutFromProfile();
-    stallRequests(phone, /^\/(collections|me\/saved-plans)/);
+    stallRequests(phone, ({ url }) => url === '/collections' || url === '/me/saved-plans');
 
     await pressButton('Sign in');
     await completeSignIn('second@example.com');

@@ -4,13 +4,14 @@ import {
   setOnline,
   setUpServer,
   testApi,
+  type SignedInPhone,
 } from '@test/support/acceptance';
 import { enterText, openTab, pressButton, pressControl } from '@test/support/interactions';
+import { quitApp } from '@test/support/quitApp';
+import { stallRequests } from '@test/support/stallRequests';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { PlanDetailDto, SavedPlanDto, SavedPlanListDto } from '@/store/api/api.generated';
-
-type SignedInPhone = Awaited<ReturnType<typeof createSignedInPhone>>;
 
 setUpServer();
 
@@ -82,9 +83,7 @@ describe('the collection picker', () => {
   it('marks the card as saved before the server answers', async () => {
     await testApi.createPublishedPlan({ title: 'Jazz' });
     const phone = await launchWithCollection();
-    phone.httpClient.interceptors.request.use((request) =>
-      request.method === 'put' ? new Promise(() => undefined) : request,
-    );
+    stallRequests(phone, ({ method }) => method === 'put');
 
     await pressButton('Save Jazz');
     await pressControl('checkbox', /Weekend/);
@@ -126,6 +125,17 @@ describe('the Collections tab', () => {
     await pressButton('Create');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('counts two plans with one title as two', async () => {
+    await launchWithCollection(
+      await testApi.createPublishedPlan({ title: 'Jazz' }),
+      await testApi.createPublishedPlan({ title: 'Jazz' }),
+    );
+
+    await openTab('Collections');
+
+    expect(await screen.findByRole('button', { name: /^Weekend, 2 plans/ })).toBeOnTheScreen();
   });
 
   it('renames a collection', async () => {
@@ -184,7 +194,7 @@ describe('the Collections tab', () => {
       await testApi.createPublishedPlan({ title: 'Jazz', body: 'Two sets.' }),
     );
     await screen.findByRole('button', { name: 'Saved: Jazz' });
-    screen.unmount();
+    await quitApp();
     phone.networkMonitor.isOnline = false;
 
     await launchApp(phone);

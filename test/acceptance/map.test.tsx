@@ -9,6 +9,7 @@ import {
 } from '@test/support/acceptance';
 import type { FakeServices } from '@test/support/fakeServices';
 import { openTab, pressButton } from '@test/support/interactions';
+import { recordRequests } from '@test/support/recordRequests';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as savedState from '@/hooks/collections/useIsPlanSaved';
@@ -118,13 +119,12 @@ describe('markers', () => {
   it('pans to other pins without a request', async () => {
     await publishPlans(JAZZ, BOAT);
     const phone = await openMap();
-    const recordRequest = jest.fn((request) => request);
-    phone.httpClient.interceptors.request.use(recordRequest);
+    const requests = recordRequests(phone);
 
     dragMap({ center: BOAT, zoom: 14 });
 
     await expectMarkers(BOAT_PIN);
-    expect(recordRequest).not.toHaveBeenCalled();
+    expect(requests).toEqual([]);
   });
 });
 

@@ -91,10 +91,10 @@ export function createPhone(): FakeServices {
   return createFakeServices(testApi.url);
 }
 
+export type SignedInPhone = FakeServices & { session: SignInResultDto };
+
 /** Creates a phone on which a user has signed in before. */
-export async function createSignedInPhone(
-  options?: SessionOptions,
-): Promise<FakeServices & { session: SignInResultDto }> {
+export async function createSignedInPhone(options?: SessionOptions): Promise<SignedInPhone> {
   const session = await testApi.createSession(options);
   const phone = createPhone();
   phone.tokenStorage.tokens = {
@@ -105,7 +105,7 @@ export async function createSignedInPhone(
   return { ...phone, session };
 }
 
-/** Cold-starts the app. Call `screen.unmount()` first to restart it on the same phone. */
+/** Cold-starts the app. Call `quitApp` first to restart it on the same phone. */
 export async function launchApp(phone: FakeServices = createPhone()): Promise<FakeServices> {
   render(<App services={phone} />);
   await screen.findAllByRole('tab', { includeHiddenElements: true });

@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import type { SignInResultDto } from '@/store/api/api.generated';
+
 import { testApi } from './acceptance';
 import { enterText, openTab, pressButton } from './interactions';
 
@@ -23,4 +25,9 @@ export async function signOutFromProfile(): Promise<void> {
   await screen.findByText('Sign out?');
   await pressButton('Sign out');
   await screen.findByText('Make València yours');
+}
+
+/** Ends `session` on the server, so that the phone's next member request signs it out. */
+export async function revokeSession({ refreshToken }: SignInResultDto): Promise<void> {
+  await testApi.sendRequest('POST', '/auth/sign-out', { body: { refreshToken } });
 }
