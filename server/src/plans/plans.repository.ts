@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { CITY_TIME_ZONE } from '../common/madrid-time';
 import { Database } from '../database/database';
 import type { CalendarDayDto } from './dto/plan-calendar.dto';
 import type { PlanPinDto } from './dto/plan-pin.dto';
@@ -42,15 +43,19 @@ export class PlansRepository {
 
   /** `month` is `YYYY-MM`. */
   async listCalendarDays(month: string): Promise<CalendarDayDto[]> {
+    // An occurrence skips the days that earlier ones cover, so a plan counts once per day.
     const { rows } = await this.database.query<CalendarDayDto>(
       `WITH plan_days AS (
-         SELECT DISTINCT plans.id, plans.category,
+         SELECT plans.category,
            generate_series(
-             greatest(first_day, $1) - $1,
+             greatest(first_day, previous_last_day + 1, $1) - $1,
              least(last_day, ($1 + interval '1 month -1 day')::date) - $1
            ) AS day_offset
          FROM occurrences
          JOIN plans ON plans.id = occurrences.plan_id AND plans.status = 'published'
+         CROSS JOIN LATERAL (
+           SELECT timezone($2::text, previous_ends_at - interval '1 ms')::date AS previous_last_day
+         ) AS previous
          WHERE NOT is_cancelled AND last_day >= $1 AND first_day < ($1 + interval '1 month')::date
        ), category_counts AS (
          SELECT day_offset, category, count(*) AS plan_count
@@ -62,7 +67,7 @@ export class PlansRepository {
        FROM category_counts
        GROUP BY day_offset
        ORDER BY day_offset`,
-      [`${month}-01`],
+      [`${month}-01`, CITY_TIME_ZONE],
     );
     return rows;
   }
