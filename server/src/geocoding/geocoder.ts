@@ -10,8 +10,9 @@ const MAX_RESULT_COUNT = 5;
 /** Results that cost this much more than the best one are dropped. */
 const MAX_COST_SPREAD = 1.5;
 const SPACING_VARIANT_COST = 0.4;
-/** An inexact name with a distant house number, both at this cost or more, is another street. */
-const DOUBTFUL_COST = 0.8;
+/** In a complete index, a name this inexact with a number this far off is another street. */
+const DOUBTFUL_NAME_COST = 0.8;
+const DOUBTFUL_NUMBER_COST = 0.3;
 
 // These two bound the work that one request causes.
 const MAX_READING_COUNT = 5;
@@ -20,8 +21,10 @@ const MAX_NAME_WORD_COUNT = 7;
 /** Searches a street index in memory. */
 export class Geocoder {
   private readonly vocabulary: Vocabulary;
+  private readonly hasAllHouseNumbers: boolean;
 
-  constructor({ streets, places }: Pick<StreetIndex, 'streets' | 'places'>) {
+  constructor({ streets, places, hasAllHouseNumbers = false }: Omit<StreetIndex, 'formatVersion'>) {
+    this.hasAllHouseNumbers = hasAllHouseNumbers;
     this.vocabulary = new Vocabulary([
       ...places.map((entry) => toIndexedEntry(entry, true)),
       ...streets.map((entry) => toIndexedEntry(entry, false)),
@@ -54,7 +57,10 @@ export class Geocoder {
 
   private rankEntries(query: AddressQuery, baseCost: number): RankedResult[] {
     const wordMatches = query.words.map((word, index) =>
-      this.vocabulary.findMatches(word, query.allowsPrefix && index === query.words.length - 1),
+      this.vocabulary.findMatches(
+        word,
+        index === query.words.length - 1 ? query.allowsPrefix : query.abbreviations.includes(word),
+      ),
     );
     // An initial matches hundreds of words, so only longer words select candidates.
     const matchedWords = wordMatches.flatMap((matches, index) =>
@@ -66,7 +72,8 @@ export class Geocoder {
       const nameCost = getNameCost(query, wordMatches, candidate);
       if (nameCost === Infinity) return [];
       const { result, cost } = locateEntry(candidate, query.houseNumber);
-      const isDoubtful = Math.min(nameCost, cost) >= DOUBTFUL_COST;
+      const isDoubtful =
+        this.hasAllHouseNumbers && nameCost >= DOUBTFUL_NAME_COST && cost >= DOUBTFUL_NUMBER_COST;
       return isDoubtful ? [] : { result, cost: baseCost + nameCost + cost };
     });
   }

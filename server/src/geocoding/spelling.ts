@@ -11,6 +11,10 @@ const SPELLING_FOLDS: [RegExp, string][] = [
   [/([^\di])\1/g, '$1'],
 ];
 
+const MIN_STEM_LENGTH = 5;
+const MAX_ENDING_LENGTH = 3;
+const MIN_EDITED_COGNATE_LENGTH = 7;
+
 /** Lower-cases `text`, and removes its diacritics and the dot of a geminated l (l·l). */
 export function normalizeText(text: string): string {
   return text
@@ -35,6 +39,16 @@ export function foldSpelling(word: string): string {
   return SPELLING_FOLDS.reduce(
     (folded, [pattern, replacement]) => folded.replace(pattern, replacement),
     word,
+  );
+}
+
+/** Tests whether two folded words differ only in the ending (Artesà, Artesano) or by one edit. */
+export function isCognate(first: string, second: string): boolean {
+  const length = Math.max(first.length, second.length);
+  const stemLength = Math.max(MIN_STEM_LENGTH, length - MAX_ENDING_LENGTH);
+  return (
+    first.slice(0, stemLength) === second.slice(0, stemLength) ||
+    (length >= MIN_EDITED_COGNATE_LENGTH && isWithinOneEdit(first, second))
   );
 }
 

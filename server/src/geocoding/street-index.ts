@@ -16,6 +16,8 @@ export interface StreetIndexEntry extends Position {
 export interface StreetIndex {
   formatVersion: typeof STREET_INDEX_FORMAT_VERSION;
   attribution?: string;
+  /** If true, a missing house number is evidence against a street. */
+  hasAllHouseNumbers?: boolean;
   streets: StreetIndexEntry[];
   /** Markets, beaches, parks and venues. */
   places: StreetIndexEntry[];

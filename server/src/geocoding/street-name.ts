@@ -9,21 +9,11 @@ export interface StreetName {
 
 export const PARTICLES = 'a al d de del dels e el els en i l la las les los y'.split(' ');
 
-/** Titles and professions, which the street register and its users include inconsistently. */
-const TITLES = new Set(
-  `actor actriu actriz advocat abogado alcalde almirall almirante arquebisbe arzobispo arquitecte
-  arquitecto bisbe obispo botanic botanico cantant cantante capita capitan cardenal catedratic
-  catedratico compositor cronista dibuixant dibujante diputat diputado doctor doctora don dona
-  enginyer ingeniero escriptor escritor escriptora escritora escultor fotograf fotografo general
-  gravador grabador historiador magistrat magistrado mestre maestro mestra maestra metge medico
-  mossen mosen music musico pare padre periodista pintor pintora poeta professor profesor rector
-  reverend reverendo taquigraf taquigrafo`.split(/\s+/),
-);
-
 /** Abbreviations, and Spanish words for which the register has only the Valencian. */
 const WORD_REPLACEMENTS = new Map(
   Object.entries({
     arq: 'arquitecte',
+    cde: 'conde',
     dr: 'doctor',
     dra: 'doctora',
     fco: 'francisco',
@@ -59,10 +49,6 @@ const MIN_MISSPELLED_TYPE_LENGTH = 4;
 /** Removes text in parentheses, such as "(Pintor)" or "(local 2)". */
 export function removeQualifiers(text: string): string {
   return text.replace(/ ?\([^)]*\)?/g, '');
-}
-
-export function isTitle(word: string): boolean {
-  return TITLES.has(word);
 }
 
 /** Splits normalized words into a correctly spelled leading street type, if any, and the name. */

@@ -1,8 +1,10 @@
 import type { IndexedEntry } from './indexed-entry';
-import { foldSpelling, isNumeral, isWithinOneEdit } from './spelling';
+import { listGivenNameForms } from './person-names';
+import { foldSpelling, isCognate, isNumeral, isWithinOneEdit } from './spelling';
 import { PARTICLES } from './street-name';
 
-export type WordMatchKind = 'exact' | 'spellingVariant' | 'translation' | 'prefix' | 'typo';
+export type WordMatchKind =
+  'exact' | 'spellingVariant' | 'translation' | 'prefix' | 'typo' | 'cognate';
 
 /** The indexed words that one query word can stand for. */
 export type WordMatches = Map<string, WordMatchKind>;
@@ -15,7 +17,6 @@ interface Term {
 }
 
 const MIN_TYPO_LENGTH = 4;
-const MIN_FOLDED_TYPO_LENGTH = 7;
 const MAX_SPLIT_LENGTH = 24;
 
 /** An inverted index from the words of the names to their entries. */
@@ -37,15 +38,17 @@ export class Vocabulary {
 
   findMatches(queryWord: string, allowsPrefix: boolean): WordMatches {
     const foldedQueryWord = foldSpelling(queryWord);
-    const translations = this.terms.get(queryWord)?.translations;
+    const translations = [
+      ...listGivenNameForms(queryWord),
+      ...(this.terms.get(queryWord)?.translations ?? []),
+    ];
     const isAlphabetic = !isNumeral(queryWord);
     const isAbbreviated = allowsPrefix || (queryWord.length === 1 && isAlphabetic);
-    const isTypo = (word: string, foldedWord: string): boolean =>
-      (word.length >= MIN_TYPO_LENGTH && isWithinOneEdit(queryWord, word)) ||
-      (foldedWord.length >= MIN_FOLDED_TYPO_LENGTH && isWithinOneEdit(foldedQueryWord, foldedWord));
+    const isTypo = (word: string): boolean =>
+      isAlphabetic && word.length >= MIN_TYPO_LENGTH && isWithinOneEdit(queryWord, word);
 
     const matches: WordMatches = new Map();
-    translations?.forEach((word) => matches.set(word, 'translation'));
+    translations.forEach((word) => matches.set(word, 'translation'));
     const similarTerms = listAffixes(queryWord).flatMap(
       (affix) => this.termsByAffix.get(affix) ?? [],
     );
@@ -56,7 +59,8 @@ export class Vocabulary {
       else if (foldedWord === foldedQueryWord) matches.set(word, 'spellingVariant');
       else if (matches.has(word)) continue;
       else if (isAbbreviated && word.startsWith(queryWord)) matches.set(word, 'prefix');
-      else if (isAlphabetic && isTypo(word, foldedWord)) matches.set(word, 'typo');
+      else if (isTypo(word)) matches.set(word, 'typo');
+      else if (isCognate(foldedQueryWord, foldedWord)) matches.set(word, 'cognate');
     }
     return matches;
   }

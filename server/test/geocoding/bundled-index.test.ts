@@ -26,6 +26,10 @@ describe('bundled street index', () => {
     expect(getDistanceMeters(result, position)).toBeLessThan(100);
   });
 
+  it('corrects a typo in a street that lacks the house number', () => {
+    expect(geocoder.geocodeAddress('Calle Sueac 75')[0].label).toBe('Carrer de Sueca, 75');
+  });
+
   it('has only positions and areas that a plan may have', () => {
     const invalidEntries = entries.filter(
       (entry) => !isInsideCityBounds(entry) || !AREA_IDS.includes(entry.area),

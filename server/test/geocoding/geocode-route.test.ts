@@ -47,6 +47,19 @@ describe('POST /geocode', () => {
     await expect(postGeocode('sueca', indexPath)).rejects.toThrow(/is not a street index/);
   });
 
+  it('is exempt from the write limit', async () => {
+    const { app, api, close } = await createTestApp({
+      environment: { WRITES_PER_ADDRESS_PER_MINUTE: 1 },
+    });
+    onTestFinished(close);
+    const { headers } = await createUser(app, { role: 'creator' });
+    await api.post('/geocode').set(headers).send({ query: 'sue' });
+
+    const response = await api.post('/geocode').set(headers).send({ query: 'sueca' });
+
+    expect(response.status).toBe(200);
+  });
+
   it('refuses a query longer than an address', async () => {
     const response = await postGeocode('a'.repeat(201));
 

@@ -7,6 +7,7 @@ function buildEntry(name: string, ...aliases: string[]): StreetIndexEntry {
 }
 
 const geocoder = new Geocoder({
+  hasAllHouseNumbers: true,
   streets: [
     {
       ...buildEntry('Carrer de Cadis', 'Calle Cádiz'),
@@ -38,6 +39,15 @@ const geocoder = new Geocoder({
     buildEntry('Carrer de Russafa'),
     buildEntry('Carrer de la Senda de Senent'),
     buildEntry('Plaça del Col·legi'),
+    buildEntry('Avinguda del Doctor Peset Aleixandre'),
+    buildEntry('Carrer del Pintor Sorolla'),
+    buildEntry("Carrer d'Empar Ballester"),
+    buildEntry('Carrer del Camp de Túria'),
+    buildEntry('Carrer del Mur de Santa Anna'),
+    buildEntry('Carrer de Blanca de Navarra'),
+    buildEntry('Carrer de la Gavarra'),
+    buildEntry('Carrer de Maximilià Thous'),
+    buildEntry('Carrer de les Salines'),
   ],
   places: [buildEntry('Mercat Central', 'Mercado Central')],
 });
@@ -65,6 +75,10 @@ describe('address forms', () => {
     'Calle Cádiz (local 2), 10',
     'Calle Cádiz 10\n46006 València (España)',
     'Bar Nou, C/ Cadis 10',
+    'Bar Nou Calle Cádiz 10',
+    '10 Carrer de Cadis',
+    'València, Cadis 10',
+    'CADIZ, CALLE DE, 10',
   ])('finds the same position for %j', (query) => {
     expect(geocoder.geocodeAddress(query)[0]).toEqual({
       label: 'Carrer de Cadis, 10',
@@ -89,6 +103,12 @@ describe('address forms', () => {
     ['Calle Ángel Guimerá Jorge', "Carrer d'Àngel Guimerà"],
     ['Carrer del Cantant Nino Bravo', 'Carrer de Nino Bravo'],
     ['Calle 9 de Octubre', "Carrer del Nou d'Octubre"],
+    ['Av. Dr. Peset', 'Avinguda del Doctor Peset Aleixandre'],
+    ['Calle Pint. Sorolla', 'Carrer del Pintor Sorolla'],
+    ['Calle Joaquín Sorolla', 'Carrer del Pintor Sorolla'],
+    ['Calle Amparo Ballester', "Carrer d'Empar Ballester"],
+    ['Calle Maximiliano Thous', 'Carrer de Maximilià Thous'],
+    ['Calle Pintor Sorolla Bastida', 'Carrer del Pintor Sorolla'],
     ['Calle Ruzafa', 'Carrer de Russafa'],
     ['Calle Puebla de Farnals', 'Carrer de la Pobla de Farnals'],
     ['Avenida Malvarrosa', 'Avinguda de la Malva-rosa'],
@@ -119,6 +139,7 @@ describe('precision', () => {
   it.each([
     'Calle Cádiz s/n',
     'CL. CADIZ, S/N',
+    'Calle Cádiz s/n, 2º',
     'Calle Cádiz, 46006',
     'Calle Cádiz Valencia',
     'Calle Cádiz esquina Ruzafa',
@@ -167,9 +188,18 @@ describe('ranking', () => {
   it.each([
     ['an unknown name', 'Calle Inventada 10'],
     ['two typos', 'Carrer de Codus 10'],
-    ['a typo and a number far past the end', 'Carrer de Cadus 400'],
+    ['a typo and a number past the end', 'Carrer de Cadus 100'],
+    ['another title', 'Calle Doctor Sorolla 3'],
     ['only a shared title', 'Calle Doctor Inventado 3'],
     ['only a shared given name', 'Calle Ángel Inventado 3'],
+    ["another person's surname", 'Calle Pedro Guimerá 3'],
+    ['the end of a compound name', 'Carrer del Túria 3'],
+    ['a saint at the end of a compound name', 'Carrer de Santa Anna 3'],
+    ['a known word that resembles a name', 'Carrer de Navarra 3'],
+    ['a typo and a missing title', 'Carrer de Corolla 3'],
+    ["a zone with a street's name", 'Partida de Russafa 3'],
+    ['a typo and a doubled letter', 'Carrer de les Gallines 3'],
+    ['two extra words', 'Carrer del Pont Vell de la Pobla Llarga 3'],
     ['another saint', 'Calle San José de Calasanz 3'],
     ['another numeral', 'Carrer de Sant Pius V, 3'],
     ["a place's name as a street", 'Calle Central 3'],

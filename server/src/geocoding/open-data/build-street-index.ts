@@ -28,6 +28,7 @@ export function buildStreetIndex(
   return {
     formatVersion: bundledIndex.formatVersion,
     attribution: `Fuente de los datos: Ajuntament de València – Dades Obertes (CC BY 4.0). Modified on ${buildDay}.`,
+    hasAllHouseNumbers: true,
     streets: applyBundledNames(entries, bundledIndex.streets),
     places: bundledIndex.places,
   };
