@@ -14,8 +14,11 @@ export interface MappingContext {
   publicUrl: string;
 }
 
-/** The fields of a summary that depend on the request's filters. */
-type FilteredFields = Pick<PlanSummaryDto, 'occurrence' | 'dayHours' | 'distanceMeters'>;
+/** The fields of a summary that a list item and a detail obtain differently. */
+type SelectedFields = Pick<
+  PlanSummaryDto,
+  'coverPhoto' | 'occurrence' | 'dayHours' | 'distanceMeters'
+>;
 
 function toFeedOccurrence(row: FeedRow): OccurrenceDto | null {
   if (row.occurrence_id === null) {
@@ -44,11 +47,7 @@ export function findNextOrLastOccurrence(
   return { id, startsAt, endsAt, effectiveEndsAt };
 }
 
-function toPlanSummaryDto(
-  row: PlanRow,
-  fields: FilteredFields,
-  { now, publicUrl }: MappingContext,
-): PlanSummaryDto {
+function toPlanSummaryDto(row: PlanRow, fields: SelectedFields, now: Date): PlanSummaryDto {
   return {
     id: row.id,
     title: row.title,
@@ -60,7 +59,7 @@ function toPlanSummaryDto(
     lon: row.lon,
     priceMin: row.price_min,
     priceMax: row.price_max,
-    coverPhoto: row.cover_photo && toPhotoDto(row.cover_photo, publicUrl),
+    coverPhoto: fields.coverPhoto,
     creator: row.creator_id ? { id: row.creator_id, displayName: row.creator_name ?? '' } : null,
     occurrence: fields.occurrence,
     openStatus: row.open_minutes ? getOpenStatus(parseMultirange(row.open_minutes), now) : null,
@@ -77,23 +76,25 @@ export function toFeedItem(
   context: MappingContext,
 ): PlanSummaryDto {
   const { dateWindow, origin } = filter;
-  const fields: FilteredFields = {
+  const fields: SelectedFields = {
+    coverPhoto: row.cover_photo && toPhotoDto(row.cover_photo, context.publicUrl),
     occurrence: toFeedOccurrence(row),
     dayHours: dateWindow && row.opening_hours ? findDayHours(row.opening_hours, dateWindow) : null,
     distanceMeters: origin && Math.round(row.sort_value),
   };
-  return toPlanSummaryDto(row, fields, context);
+  return toPlanSummaryDto(row, fields, context.now);
 }
 
 export function toPlanDetailDto(row: PlanDetailRow, context: MappingContext): PlanDetailDto {
   const occurrence = findNextOrLastOccurrence(row.occurrences, context.now);
-  const summary = toPlanSummaryDto(row, { occurrence, dayHours: null }, context);
-  return Object.assign(summary, {
+  const photos = row.photos.map((photo) => toPhotoDto(photo, context.publicUrl));
+  const fields = { coverPhoto: photos[0] ?? null, occurrence, dayHours: null };
+  return Object.assign(toPlanSummaryDto(row, fields, context.now), {
     body: row.body,
     recommendation: row.recommendation,
     address: row.address,
     websiteUrl: row.website_url,
-    photos: row.photos.map((photo) => toPhotoDto(photo, context.publicUrl)),
+    photos,
     occurrences: row.occurrences,
     openingHours: row.opening_hours,
     creatorFollowerCount: row.follower_count ?? 0,

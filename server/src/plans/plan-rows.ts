@@ -8,7 +8,7 @@ import type { OpeningHours } from './plan-content';
 export const PLAN_COLUMNS = `
   plans.id, plans.title, plans.category, plans.language, plans.area, plans.venue_name,
   plans.lat, plans.lon, plans.price_min, plans.price_max, plans.open_minutes,
-  plans.rating_sum, plans.review_count, plans.photos -> 0 AS cover_photo,
+  plans.rating_sum, plans.review_count,
   plans.creator_id, users.display_name AS creator_name`;
 
 export interface PlanRow {
@@ -26,7 +26,6 @@ export interface PlanRow {
   open_minutes: string | null;
   rating_sum: number;
   review_count: number;
-  cover_photo: Photo | null;
   creator_id: string | null;
   creator_name: string | null;
 }
@@ -57,6 +56,7 @@ interface OccurrenceColumns {
 }
 
 interface FeedColumns extends PlanRow {
+  cover_photo: Photo | null;
   /** Null without a date filter. */
   opening_hours: OpeningHours[] | null;
   /** Milliseconds since the epoch, or meters in the `nearby` tier. */

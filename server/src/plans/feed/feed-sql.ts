@@ -13,6 +13,8 @@ import type { FeedTier } from './feed-tiers';
 
 const LONG_RUNNING_THRESHOLD_MS = MILLISECONDS_PER_DAY;
 
+const FEED_PLAN_COLUMNS = `${PLAN_COLUMNS}, plans.photos -> 0 AS cover_photo`;
+
 const FEED_OCCURRENCE_COLUMNS = `occurrences.id AS occurrence_id,
   format_instant(starts_at) AS starts_at, format_instant(ends_at) AS ends_at,
   format_instant(effective_ends_at) AS effective_ends_at`;
@@ -37,7 +39,7 @@ function selectDatedPlans(
   { rowLimit, afterKey }: TierSlice,
 ): string {
   return `
-    SELECT ${PLAN_COLUMNS}, ${FEED_OCCURRENCE_COLUMNS}, NULL AS opening_hours,
+    SELECT ${FEED_PLAN_COLUMNS}, ${FEED_OCCURRENCE_COLUMNS}, NULL AS opening_hours,
       extract(epoch FROM occurrences.starts_at) * 1000 AS sort_value
     FROM occurrences
     JOIN plans ON plans.id = occurrences.plan_id
@@ -54,7 +56,7 @@ function selectVenues(
   { rowLimit, afterKey }: TierSlice,
 ): string {
   return `
-    SELECT ${PLAN_COLUMNS}, NULL AS occurrence_id, ${selectOpeningHours(sql)},
+    SELECT ${FEED_PLAN_COLUMNS}, NULL AS occurrence_id, ${selectOpeningHours(sql)},
       extract(epoch FROM plans.published_at) * 1000 AS sort_value
     FROM plans
     JOIN users ON users.id = plans.creator_id
@@ -77,7 +79,7 @@ function selectNearbyPlans(
   // the radius: inside, the planner would underestimate the circle and sort all of it.
   return `
     SELECT * FROM (
-      SELECT ${PLAN_COLUMNS}, ${FEED_OCCURRENCE_COLUMNS}, ${selectOpeningHours(sql)},
+      SELECT ${FEED_PLAN_COLUMNS}, ${FEED_OCCURRENCE_COLUMNS}, ${selectOpeningHours(sql)},
         ${distance} AS sort_value
       FROM plans
       JOIN users ON users.id = plans.creator_id
