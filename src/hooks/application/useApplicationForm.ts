@@ -1,4 +1,3 @@
-import { classValidatorResolver } from '@hookform/resolvers/class-validator';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type Control, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { useConfirmDiscard } from '@/hooks/forms/useConfirmDiscard';
 import { showErrorToast } from '@/services/errorToast';
 import { useCreateApplicationMutation } from '@/store/api/applicationsApi';
 import { getFieldErrorMessage } from '@/utils/errors/errorMessages';
+import { createFormResolver } from '@/utils/forms/createFormResolver';
 import { abbreviateLink } from '@/utils/forms/linkRules';
 import { ApplicationForm } from '@/utils/forms/moderationForms';
 
@@ -32,7 +32,7 @@ export function useApplicationForm({
   const confirmDiscard = useConfirmDiscard();
   const [createApplication] = useCreateApplicationMutation();
   const { control, handleSubmit, setError } = useForm<ApplicationForm>({
-    resolver: classValidatorResolver(ApplicationForm),
+    resolver: createFormResolver(ApplicationForm),
     defaultValues: { name, areaFocus, pitch, links: links.map(abbreviateLink) },
   });
   const { isDirty, isSubmitting } = useFormState({ control });
