@@ -77,7 +77,7 @@ const createStyles = ({ colors }: Theme) =>
       gap: spacing.xxs,
       paddingBottom: 6,
     },
-    centerItem: { flex: 1.15, height: BAR_HEIGHT + RAISED_HEIGHT, gap: 0 },
+    centerItem: { flex: 1.3, height: BAR_HEIGHT + RAISED_HEIGHT, gap: 0 },
     centerButton: {
       width: 58,
       height: 58,

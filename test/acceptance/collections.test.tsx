@@ -38,13 +38,26 @@ describe('the collection picker', () => {
     await launchApp(await createSignedInPhone());
 
     await pressButton('Save Jazz');
-    await pressButton(/New collection/);
     await enterText('Collection name', 'weekend');
     await pressButton('Create and save');
     await pressButton('Done');
     await openTab('Collections');
 
     expect(await screen.findByRole('button', { name: /^weekend, 1 plan,/ })).toBeOnTheScreen();
+  });
+
+  it('creates another collection beside an existing one', async () => {
+    await testApi.createPublishedPlan({ title: 'Jazz' });
+    await launchWithCollection();
+
+    await pressButton('Save Jazz');
+    await pressButton('New collection');
+    await enterText('Collection name', 'Concerts');
+    await pressButton('Create and save');
+
+    expect(
+      await screen.findByRole('checkbox', { name: /Concerts/, checked: true }),
+    ).toBeOnTheScreen();
   });
 
   it('stores one save, with its reminder id, for a double tap', async () => {

@@ -30,7 +30,7 @@ export function CollectionMenu({ contents }: { contents: CollectionContents }): 
         actions={[
           {
             label: t('collections.rename'),
-            icon: 'pencil-outline',
+            icon: 'create-outline',
             onPress: () => requireOnline(() => setIsRenaming(true)),
           },
           {

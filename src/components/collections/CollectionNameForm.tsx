@@ -12,6 +12,7 @@ import { CollectionForm } from '@/utils/forms/collectionForms';
 
 interface CollectionNameFormProps {
   initialName?: string;
+  hint?: string;
   submitLabel: string;
   /** A rejection is shown beside the field. */
   onSubmit: (name: string) => Promise<unknown>;
@@ -20,6 +21,7 @@ interface CollectionNameFormProps {
 
 export function CollectionNameForm({
   initialName = '',
+  hint,
   submitLabel,
   onSubmit,
   onCancel,
@@ -44,13 +46,19 @@ export function CollectionNameForm({
         value={form.value}
         onChangeText={form.setValue}
         error={form.errorMessage}
+        hint={hint}
         characterLimit={LIMITS.collectionNameLength}
         autoFocus
         returnKeyType="done"
         onSubmitEditing={form.submitForm}
       />
       <View style={styles.actions}>
-        <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={onCancel}
+          style={styles.cancel}
+        />
         <Button
           label={submitLabel}
           isLoading={form.isSubmitting}
@@ -63,6 +71,7 @@ export function CollectionNameForm({
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  submit: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cancel: { flexGrow: 1 },
+  submit: { flexGrow: 8 },
 });

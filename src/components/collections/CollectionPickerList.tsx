@@ -37,16 +37,9 @@ export function CollectionPickerList({
     <View>
       <Touchable onPress={onCreate} style={styles.row}>
         <IconTile icon="add" size={COVER_SIZE} />
-        <View style={styles.texts}>
-          <Text variant="bodyStrong" color="primary">
-            {t('collections.new')}
-          </Text>
-          {collections?.length === 0 && (
-            <Text variant="label" weight="medium" color="textSecondary">
-              {t('collections.picker.firstCollection')}
-            </Text>
-          )}
-        </View>
+        <Text variant="bodyStrong" color="primary" style={styles.label}>
+          {t('collections.new')}
+        </Text>
       </Touchable>
       {collections ? (
         collections.map((contents) => (
@@ -97,5 +90,5 @@ function CollectionOption({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 6 },
-  texts: { flex: 1 },
+  label: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { useCollections } from '@/hooks/collections/useCollections';
 import { useSaveDates } from '@/hooks/collections/useSaveDates';
 import { showErrorToast } from '@/services/errorToast';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -31,6 +32,8 @@ function CollectionPicker({ target }: { target: SaveTarget }): ReactElement {
   const dispatch = useAppDispatch();
   const { options, savedOccurrence } = useSaveDates(target);
   const [isCreating, setIsCreating] = useState(false);
+  const isFirstCollection = useCollections().collections?.length === 0;
+  const isFormVisible = isCreating || isFirstCollection;
 
   function closePicker(): void {
     dispatch(collectionPickerClosed());
@@ -54,23 +57,24 @@ function CollectionPicker({ target }: { target: SaveTarget }): ReactElement {
       isOpen
       onClose={closePicker}
       title={t(isCreating ? 'collections.new' : 'collections.picker.title')}
-      footer={!isCreating && footer}
+      footer={!isFormVisible && footer}
     >
-      {isCreating ? (
+      {!isCreating && (
+        <SaveDateChips
+          options={options}
+          selectedOccurrenceId={target.occurrenceId}
+          onSelect={(occurrenceId) => dispatch(saveTargetSelected({ ...target, occurrenceId }))}
+        />
+      )}
+      {isFormVisible ? (
         <CollectionNameForm
+          hint={isFirstCollection ? t('collections.picker.firstCollection') : undefined}
           submitLabel={t('collections.picker.createAndSave')}
           onSubmit={saveToNewCollection}
-          onCancel={() => setIsCreating(false)}
+          onCancel={isFirstCollection ? closePicker : () => setIsCreating(false)}
         />
       ) : (
-        <>
-          <SaveDateChips
-            options={options}
-            selectedOccurrenceId={target.occurrenceId}
-            onSelect={(occurrenceId) => dispatch(saveTargetSelected({ ...target, occurrenceId }))}
-          />
-          <CollectionPickerList target={target} onCreate={() => setIsCreating(true)} />
-        </>
+        <CollectionPickerList target={target} onCreate={() => setIsCreating(true)} />
       )}
     </Sheet>
   );

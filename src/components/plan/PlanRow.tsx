@@ -104,7 +104,7 @@ export const PlanRow = memo(function PlanRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, padding: 10, paddingRight: 14 },
   photo: { height: 'auto', borderRadius: radii.input },
-  content: { flex: 1, justifyContent: 'center', gap: 3 },
+  content: { flex: 1, justifyContent: 'space-between', gap: 3 },
   scheduleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -65,10 +65,15 @@ export function SheetHeader({ title, action }: SheetHeaderProps): ReactElement {
   );
 }
 
-const createStyles = ({ colors }: Theme) =>
+const createStyles = ({ colors, isDark }: Theme) =>
   StyleSheet.create({
     backdrop: { flex: 1, backgroundColor: colors.backdrop },
-    background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+    background: {
+      borderTopLeftRadius: radii.sheet,
+      borderTopRightRadius: radii.sheet,
+      // A dark sheet has too little contrast with the backdrop to show its edge without a line.
+      boxShadow: isDark ? `0 -1px 0 ${colors.border}` : undefined,
+    },
     handle: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: 11 },
     handleIndicator: {
       width: 40,

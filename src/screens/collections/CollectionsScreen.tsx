@@ -74,7 +74,7 @@ export function CollectionsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
+  banner: { marginHorizontal: spacing.screen, marginTop: spacing.xs, marginBottom: spacing.sm },
   fill: { flexGrow: 1 },
   gridRow: { gap: spacing.md, paddingTop: spacing.lg },
 });

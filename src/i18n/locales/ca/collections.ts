@@ -12,7 +12,7 @@ export const collections: Translations['collections'] = {
   savePlan: 'Guarda {{title}}',
   savedPlan: 'Guardat: {{title}}',
   removePlan: "Lleva {{title}} d'esta col·lecció",
-  planRemoved: 'Has llevat el pla de la col·lecció',
+  planRemoved: 'Has llevat el pla',
   addedToAppPlans: 'Afegit als teus plans',
   view: 'Mostra',
   anyDate: 'Qualsevol data',
@@ -37,7 +37,7 @@ export const collections: Translations['collections'] = {
   },
   picker: {
     title: 'Guarda en una col·lecció',
-    firstCollection: 'Crea la primera per a guardar este pla',
+    firstCollection: 'Posa nom a la teua primera col·lecció.',
     createAndSave: 'Crea i guarda',
     otherDateSaved: 'una altra data guardada',
   },
@@ -67,7 +67,7 @@ export const collections: Translations['collections'] = {
     action: 'Mostra les meues col·leccions',
   },
   upcoming: {
-    title: 'Els meus pròxims plans',
+    title: 'Pròxims plans',
     button: 'Plans',
     buttonLabel_one: 'Plans, {{count}} pròxim',
     buttonLabel_other: 'Plans, {{count}} pròxims',

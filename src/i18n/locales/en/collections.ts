@@ -35,7 +35,7 @@ export const collections = {
   },
   picker: {
     title: 'Save to a collection',
-    firstCollection: 'Name your first one to save this plan',
+    firstCollection: 'Name your first collection to save this plan.',
     createAndSave: 'Create and save',
     otherDateSaved: 'another date saved',
   },

@@ -12,7 +12,7 @@ export const collections: Translations['collections'] = {
   savePlan: 'Guardar {{title}}',
   savedPlan: 'Guardado: {{title}}',
   removePlan: 'Quitar {{title}} de esta colección',
-  planRemoved: 'Has quitado el plan de la colección',
+  planRemoved: 'Has quitado el plan',
   addedToAppPlans: 'Añadido a tus planes',
   view: 'Ver',
   anyDate: 'Cualquier fecha',
@@ -37,7 +37,7 @@ export const collections: Translations['collections'] = {
   },
   picker: {
     title: 'Guardar en una colección',
-    firstCollection: 'Crea la primera para guardar este plan',
+    firstCollection: 'Ponle nombre a tu primera colección.',
     createAndSave: 'Crear y guardar',
     otherDateSaved: 'otra fecha guardada',
   },
@@ -66,7 +66,7 @@ export const collections: Translations['collections'] = {
     action: 'Ver mis colecciones',
   },
   upcoming: {
-    title: 'Mis próximos planes',
+    title: 'Próximos planes',
     button: 'Planes',
     buttonLabel_one: 'Planes, {{count}} próximo',
     buttonLabel_other: 'Planes, {{count}} próximos',
