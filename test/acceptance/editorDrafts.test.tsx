@@ -1,6 +1,7 @@
+import { EventEmitter, once } from 'node:events';
 import { readFileSync } from 'node:fs';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { LIMITS } from '@/constants/contract.generated';
 import { setOnline, setUpServer, testApi } from '@test/support/acceptance';
@@ -11,10 +12,11 @@ import {
   saveDraft,
   type CreatorPhone,
 } from '@test/support/editorSteps';
-import { enterText, pressButton } from '@test/support/interactions';
+import { enterText, openTab, pressButton } from '@test/support/interactions';
 import { createDraft, createSubmission } from '@test/support/publishingRequests';
 import { quitApp } from '@test/support/quitApp';
 import { completeSignIn } from '@test/support/signInSteps';
+import { flushPromises } from '@test/support/testStore';
 
 const VALID_PHOTO = readFileSync('assets/illustrations/paella.webp');
 
@@ -91,6 +93,31 @@ describe('draft recovery', () => {
     await saveDraft();
 
     expect(await listServerPlans(phone)).toMatchObject([{ title: 'Rooftop swing' }]);
+  });
+
+  it('keeps changes made after reopening while an earlier save is still in progress', async () => {
+    const saveGate = new EventEmitter();
+    phone.httpClient.interceptors.response.use(async (response) => {
+      const { method, url } = response.config;
+      if (method === 'put' && url?.startsWith('/me/plans')) await once(saveGate, 'release');
+      return response;
+    });
+    const { id } = await createDraft(phone.session);
+    await startDraft('First title', id);
+    await pressButton('Save draft');
+    await waitFor(() => expect(saveGate.listenerCount('release')).toBe(1));
+    await pressButton('Back');
+    await openTab('Profile');
+    await pressButton(/^New plan/);
+    await pressButton('Continue');
+    fireEvent.changeText(await screen.findByDisplayValue('First title'), 'Second title');
+
+    saveGate.emit('release');
+    await flushPromises();
+    await quitApp();
+    await launchEditor(phone, id);
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Second title');
   });
 
   it('reopens the draft after an expired session and a new sign-in', async () => {
@@ -202,6 +229,9 @@ describe('photos', () => {
   it('saves a new cover and omits a removed photo', async () => {
     await startDraft('Rooftop swing');
     await addPhotos(VALID_PHOTO, VALID_PHOTO, VALID_PHOTO);
+    // The uploads run in sequence, so each one gets its own timeout.
+    for (const label of ['Photo 1, Cover', 'Photo 2', 'Photo 3'])
+      await screen.findByLabelText(label);
     const [firstKey, , thirdKey] = await waitForPhotoKeys(3);
 
     await pressButton('Photo 2');

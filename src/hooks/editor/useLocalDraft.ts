@@ -1,10 +1,17 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
+import { useStore } from 'react-redux';
 
 import { useLanguage } from '@/i18n/useLanguage';
 import type { MyPlanDto, UserDto } from '@/store/api/api.generated';
 import { useAppDispatch } from '@/store/hooks';
-import { localDraftRemoved, localDraftStored, type LocalDraft } from '@/store/slices/draftsSlice';
+import {
+  localDraftRemoved,
+  localDraftStored,
+  selectLocalDrafts,
+  type LocalDraft,
+} from '@/store/slices/draftsSlice';
+import type { RootState } from '@/store/storeTypes';
 import type { PlanForm } from '@/utils/editor/planForm';
 import { isUpdatedSince, toFormValues } from '@/utils/editor/planValues';
 
@@ -33,6 +40,7 @@ export function useLocalDraft(
   { planId, creator, serverPlan, localDraft }: EditorSource,
 ): LocalDraftActions {
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const language = useLanguage();
   const baseVersionRef = useRef<{ updatedAt: string | null; json: string | null }>(
     localDraft
@@ -69,12 +77,18 @@ export function useLocalDraft(
   function markSaved(values: PlanForm, { updatedAt }: MyPlanDto): void {
     const savedValues = { ...values, photos: values.photos.filter(({ photo }) => photo) };
     baseVersionRef.current = { updatedAt, json: JSON.stringify(savedValues) };
-    storeChanges();
+
+    // A save can finish after this editor has closed and another one has changed the draft.
+    const storedDraft = selectLocalDrafts(store.getState()).find(
+      (draft) => draft.planId === planId,
+    );
+    if (JSON.stringify(storedDraft?.values) === JSON.stringify(form.getValues())) storeChanges();
   }
 
   function resetForm(plan: MyPlanDto): void {
     form.reset(toFormValues(plan, language));
-    markSaved(form.getValues(), plan);
+    baseVersionRef.current = { updatedAt: plan.updatedAt, json: JSON.stringify(form.getValues()) };
+    storeChanges();
   }
 
   return {
