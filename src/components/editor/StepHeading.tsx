@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { radii, sizes, spacing, useStyles, type Theme } from '@/theme';
 import { EDITOR_STEPS, type EditorStep } from '@/utils/editor/planFields';
 
@@ -17,6 +18,8 @@ export function StepHeading({ step, onOpenStep }: StepHeadingProps): ReactElemen
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const stepIndex = EDITOR_STEPS.indexOf(step);
+  const title = t(`editor.steps.${step}.title`);
+  useAnnouncement(title);
 
   return (
     <View>
@@ -38,8 +41,8 @@ export function StepHeading({ step, onOpenStep }: StepHeadingProps): ReactElemen
         <Text variant="caption" color="textSecondary">
           {t('editor.stepCount', { number: stepIndex + 1, total: EDITOR_STEPS.length })}
         </Text>
-        <Text role="heading" variant="title" aria-live="polite">
-          {t(`editor.steps.${step}.title`)}
+        <Text role="heading" variant="title">
+          {title}
         </Text>
       </View>
     </View>

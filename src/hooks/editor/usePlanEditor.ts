@@ -1,4 +1,3 @@
-import { classValidatorResolver } from '@hookform/resolvers/class-validator';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -9,6 +8,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { showToast } from '@/services/toast';
 import { PlanForm } from '@/utils/editor/planForm';
 import { createEmptyValues, toFormValues } from '@/utils/editor/planValues';
+import { createFormResolver } from '@/utils/forms/createFormResolver';
 
 import { useDraftActions, type DraftActions } from './useDraftActions';
 import { useEditorSteps, type EditorSteps } from './useEditorSteps';
@@ -33,7 +33,7 @@ export function usePlanEditor(source: EditorSource): PlanEditorState {
   const language = useLanguage();
   const navigation = useNavigation();
   const [defaultValues] = useState(() => getInitialValues(source, language));
-  const form = useForm<PlanForm>({ resolver: classValidatorResolver(PlanForm), defaultValues });
+  const form = useForm<PlanForm>({ resolver: createFormResolver(PlanForm), defaultValues });
   const steps = useEditorSteps();
   const localDraftActions = useLocalDraft(form, source);
   const sendDraft = useServerDraft(form, source.planId, localDraftActions);

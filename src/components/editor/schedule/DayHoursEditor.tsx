@@ -1,4 +1,3 @@
-import { classValidatorResolver } from '@hookform/resolvers/class-validator';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useSheetForm } from '@/hooks/editor/useSheetForm';
 import { DAY_MODES, DayHoursForm } from '@/utils/editor/dayHoursForm';
+import { createFormResolver } from '@/utils/forms/createFormResolver';
 
 import { TimeRangeFields } from './TimeRangeFields';
 import { WeekdayPicker } from './WeekdayPicker';
@@ -20,7 +20,7 @@ interface DayHoursEditorProps {
 export function DayHoursEditor({ weekday, ...formOptions }: DayHoursEditorProps): ReactElement {
   const { t } = useTranslation();
   const { values, errors, setValue, submitForm } = useSheetForm<DayHoursForm>({
-    resolver: classValidatorResolver(DayHoursForm),
+    resolver: createFormResolver(DayHoursForm),
     ...formOptions,
   });
 

@@ -1,4 +1,3 @@
-import { classValidatorResolver } from '@hookform/resolvers/class-validator';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +18,7 @@ import {
   getLatestDay,
   OccurrenceForm,
 } from '@/utils/editor/occurrenceForm';
+import { createFormResolver } from '@/utils/forms/createFormResolver';
 
 type DateFieldName = 'startDay' | 'startTime' | 'endTime' | 'endDay' | 'repeatUntil';
 type DateFieldBinding = Omit<ComponentProps<typeof DateField>, 'mode'>;
@@ -37,7 +37,7 @@ export function OccurrenceEditor({
   const { t } = useTranslation();
   const today = useToday();
   const { values, errors, setValue, submitForm } = useSheetForm<OccurrenceForm>({
-    resolver: classValidatorResolver(OccurrenceForm),
+    resolver: createFormResolver(OccurrenceForm),
     defaultValues,
     onDirtyChange,
     onSubmit: (validValues) => onSubmit(buildOccurrences(validValues)),
