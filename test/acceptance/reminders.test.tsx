@@ -9,9 +9,12 @@ import {
 import { returnToForeground } from '@test/support/appState';
 import type { FakeServices } from '@test/support/fakeServices';
 import { openTab, pressButton, pressControl } from '@test/support/interactions';
+import { createDraft, postAsReviewer } from '@test/support/publishingRequests';
+import { quitApp } from '@test/support/quitApp';
+import { signOutFromProfile } from '@test/support/signInSteps';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import type { PlanDetailDto, SignInResultDto } from '@/store/api/api.generated';
+import type { MyPlanDto, PlanDetailDto, SignInResultDto } from '@/store/api/api.generated';
 import { addDays, getMadridInstant } from '@/utils/dates/madridTime';
 
 /** Saturday 13 February at 21:00 in Madrid, and two hours before. */
@@ -89,17 +92,35 @@ describe('scheduling', () => {
     await expectReminderTimes(phone, [REMINDER_TIME, REMINDER_TIME]);
   });
 
-  it('keeps the earliest 50 of 70 reminders scheduled as days pass', async () => {
-    const days = Array.from({ length: 70 }, (_, index) => addDays('2027-02-10', index));
-    const reminderTimes = days.map((day) => getMadridInstant(day, '19:00').toISOString());
+  it('keeps the reminders after an offline cold start', async () => {
+    const phone = await launchWithReminder(await publishPlan());
+    await quitApp();
+    phone.networkMonitor.isOnline = false;
+
+    await launchApp(phone);
+
+    await screen.findByRole('button', { name: 'Plans, 1 upcoming' });
+    await expectReminderTimes(phone, [REMINDER_TIME]);
+  });
+});
+
+describe('70 saved daily occurrences', () => {
+  const days = Array.from({ length: 70 }, (_, index) => addDays('2027-02-10', index));
+  const reminderTimes = days.map((day) => getMadridInstant(day, '19:00').toISOString());
+  let phone: FakeServices;
+
+  beforeEach(async () => {
     const plan = await publishPlan({
       occurrences: days.map((day) => ({ startsAt: getMadridInstant(day, '21:00') })),
     });
-    const phone = await launchWithCollections({
+    phone = await launchWithCollections({
       Weekend: plan.occurrences.map((occurrence) => ({ ...plan, occurrence })),
     });
     await expectReminderTimes(phone, reminderTimes.slice(0, 50));
-    screen.unmount();
+  });
+
+  it('keep the earliest 50 reminders scheduled as days pass', async () => {
+    await quitApp();
 
     await setCurrentTime('2027-02-15T11:00:00Z');
     await launchApp(phone);
@@ -107,15 +128,13 @@ describe('scheduling', () => {
     await expectReminderTimes(phone, reminderTimes.slice(5, 55));
   });
 
-  it('keeps the reminders after an offline cold start', async () => {
-    const phone = await launchWithReminder(await publishPlan());
-    screen.unmount();
-    phone.networkMonitor.isOnline = false;
+  it('announce no reminder for the 51st date', async () => {
+    await pressButton('Saved: Jazz');
+    await screen.findByText(/We'll remind you/);
 
-    await launchApp(phone);
+    await pressButton('Thu 1 Apr · 21:00');
 
-    await screen.findByRole('button', { name: 'Plans, 1 upcoming' });
-    await expectReminderTimes(phone, [REMINDER_TIME]);
+    expect(screen.queryAllByText(/We'll remind you/).length).toBe(0);
   });
 });
 
@@ -188,40 +207,37 @@ describe('cancelling', () => {
     const phone = await launchWithReminder(await publishPlan());
     await setOnline(phone, false);
 
-    await openTab('Profile');
-    await pressButton('Sign out');
-    await screen.findByRole('button', { name: 'Cancel' });
-    await pressButton('Sign out');
+    await signOutFromProfile();
 
     await expectReminderTimes(phone, []);
   });
 });
 
 describe('changes by the creator', () => {
-  it('moves the reminder when an edit of the start is approved', async () => {
-    const { plan, session } = await publishCreatorPlan();
-    const phone = await launchWithReminder(plan);
-    const occurrences = [{ id: plan.occurrences[0].id, startsAt: '2027-02-13T18:00:00Z' }];
-    await testApi.sendRequest('PUT', `/me/plans/${plan.id}`, {
-      session,
-      body: { ...plan, photoKeys: [], occurrences },
-    });
-    const { revisionId } = await testApi.sendRequest<{ revisionId: string }>(
-      'POST',
-      `/me/plans/${plan.id}/submit`,
-      { session },
-    );
-    await returnToForeground();
-    await expectReminderTimes(phone, [REMINDER_TIME]);
+  describe('an edit of the start from 21:00 to 19:00', () => {
+    let phone: FakeServices;
+    let submission: MyPlanDto;
 
-    const reviewerSession = await testApi.createSession({ role: 'reviewer' });
-    await testApi.sendRequest('POST', `/review-queue/revisions/${revisionId}/approve`, {
-      session: reviewerSession,
+    beforeEach(async () => {
+      const { plan, session } = await publishCreatorPlan();
+      const occurrences = [{ id: plan.occurrences[0].id, startsAt: '2027-02-13T18:00:00Z' }];
+      await createDraft(session, { id: plan.id, occurrences });
+      submission = await testApi.sendRequest('POST', `/me/plans/${plan.id}/submit`, { session });
+      phone = await launchWithCollections({ Weekend: [plan] });
     });
-    screen.unmount();
-    await launchApp(phone);
 
-    await expectReminderTimes(phone, ['2027-02-13T16:00:00.000Z']);
+    it('leaves the reminder at 19:00 while it is pending', async () => {
+      await expectReminderTimes(phone, [REMINDER_TIME]);
+    });
+
+    it('moves the reminder to 17:00 once it is approved', async () => {
+      await expectReminderTimes(phone, [REMINDER_TIME]);
+
+      await postAsReviewer(`/review-queue/revisions/${submission.revisionId}/approve`);
+      await returnToForeground();
+
+      await expectReminderTimes(phone, ['2027-02-13T16:00:00.000Z']);
+    });
   });
 
   it('marks a cancelled date and drops its reminder', async () => {
@@ -266,7 +282,7 @@ describe('pressing a reminder', () => {
 
   it('opens the plan from a cold start', async () => {
     const phone = await launchWithReminder(await publishPlan());
-    screen.unmount();
+    await quitApp();
     phone.notificationAccess.launchUrl = phone.notifier.pendingNotifications[0].url;
 
     await launchApp(phone);

@@ -3,7 +3,8 @@ import * as Linking from 'expo-linking';
 import { useServices } from '@/services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectReminderAccess, type ReminderAccess } from '@/store/slices/remindersSlice';
-import { requestReminderPermission, selectAreRemindersOn } from '@/store/thunks/reminderThunks';
+import { selectAreRemindersOn } from '@/store/slices/sessionSlice';
+import { requestReminderPermission } from '@/store/thunks/reminderThunks';
 
 interface ReminderRestriction {
   access: Exclude<ReminderAccess, 'exact'>;

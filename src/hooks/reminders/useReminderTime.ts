@@ -1,12 +1,15 @@
 import { useNow } from '@/hooks/time/useNow';
 import type { OccurrenceDto } from '@/store/api/api.generated';
 import { useAppSelector } from '@/store/hooks';
-import { selectCanDeliverReminders } from '@/store/thunks/reminderThunks';
-import { getReminderTime, needsReminder } from '@/utils/reminders/deriveReminders';
+import { selectScheduledTime } from '@/store/slices/remindersSlice';
+import { hasPassed } from '@/utils/dates/madridTime';
+import { getReminderId } from '@/utils/reminders/deriveReminders';
 
-/** Returns when the reminder of a saved occurrence will fire, or null if it will not. */
+/** Returns when the reminder of `occurrence` will fire, or null if the phone has none pending. */
 export function useReminderTime(occurrence: OccurrenceDto): Date | null {
   const now = useNow();
-  const canDeliverReminders = useAppSelector(selectCanDeliverReminders);
-  return canDeliverReminders && needsReminder(occurrence, now) ? getReminderTime(occurrence) : null;
+  const firesAt = useAppSelector((state) =>
+    selectScheduledTime(state, getReminderId(occurrence.id)),
+  );
+  return firesAt && !hasPassed(firesAt, now) ? new Date(firesAt) : null;
 }

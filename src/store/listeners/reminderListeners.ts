@@ -3,12 +3,12 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { selectSavedPlanList } from '@/store/api/collectionsApi';
 import { appForegrounded, appStarted } from '@/store/lifecycleActions';
 import { selectReminderAccess } from '@/store/slices/remindersSlice';
+import { selectAreRemindersOn } from '@/store/slices/sessionSlice';
 import { selectLanguage } from '@/store/slices/settingsSlice';
 import type { AppStartListening } from '@/store/storeTypes';
 import {
   readSystemAccess,
   requestReminderPermission,
-  selectAreRemindersOn,
   syncReminders,
 } from '@/store/thunks/reminderThunks';
 import { planSaved } from '@/store/thunks/savedPlanThunks';
@@ -32,10 +32,11 @@ export function addReminderListeners(startListening: AppStartListening): void {
     predicate: (action, state, previousState) =>
       isAppActivation(action) ||
       SYNC_INPUT_SELECTORS.some((select) => select(state) !== select(previousState)),
-    effect: (action, { dispatch, getState, getOriginalState }) => {
-      // Android deletes an app's alarms when it is force-stopped or loses the exact-alarm permission.
+    effect: (_action, { dispatch, getState, getOriginalState }) => {
+      // Android deletes an app's alarms when it is force-stopped or loses the exact-alarm
+      // permission, so the first list of a launch and a change of access schedule them all again.
       const shouldRescheduleAll =
-        appStarted.match(action) ||
+        selectSavedPlanList(getOriginalState()) === undefined ||
         selectReminderAccess(getState()) !== selectReminderAccess(getOriginalState());
 
       return enqueueSync(async () => {

@@ -49,6 +49,8 @@ export const remindersSlice = createSlice({
   },
   selectors: {
     selectScheduledReminders: (state): Reminder[] => state.scheduledReminders,
+    selectScheduledTime: (state, reminderId: string): string | undefined =>
+      state.scheduledReminders.find(({ id }) => id === reminderId)?.firesAt,
     selectReminderAccess: ({
       permission,
       hasExactAlarms,
@@ -69,4 +71,5 @@ export const {
   reminderRemoved,
   allRemindersRemoved,
 } = remindersSlice.actions;
-export const { selectScheduledReminders, selectReminderAccess } = remindersSlice.selectors;
+export const { selectScheduledReminders, selectScheduledTime, selectReminderAccess } =
+  remindersSlice.selectors;

@@ -27,8 +27,10 @@ export const sessionSlice = createSlice({
   selectors: {
     selectCurrentUser: (state): UserDto | null => state.user,
     selectCurrentUserId: (state): string | null => state.user?.id ?? null,
+    selectAreRemindersOn: (state): boolean => state.user?.remindersOn ?? false,
   },
 });
 
 export const { signedIn, signedOut, userUpdated } = sessionSlice.actions;
-export const { selectCurrentUser, selectCurrentUserId } = sessionSlice.selectors;
+export const { selectCurrentUser, selectCurrentUserId, selectAreRemindersOn } =
+  sessionSlice.selectors;

@@ -11,17 +11,13 @@ import {
   selectScheduledReminders,
   systemAccessRead,
 } from '@/store/slices/remindersSlice';
-import { selectCurrentUser } from '@/store/slices/sessionSlice';
+import { selectAreRemindersOn } from '@/store/slices/sessionSlice';
 import { selectLanguage } from '@/store/slices/settingsSlice';
 import type { AppThunk, RootState } from '@/store/storeTypes';
 import { hasPassed } from '@/utils/dates/madridTime';
 import { deriveReminders, type Reminder } from '@/utils/reminders/deriveReminders';
 
-export function selectAreRemindersOn(state: RootState): boolean {
-  return selectCurrentUser(state)?.remindersOn ?? false;
-}
-
-export function selectCanDeliverReminders(state: RootState): boolean {
+function selectCanDeliverReminders(state: RootState): boolean {
   const access = selectReminderAccess(state);
   return selectAreRemindersOn(state) && (access === 'exact' || access === 'inexact');
 }

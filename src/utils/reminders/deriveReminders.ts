@@ -27,11 +27,11 @@ export function getReminderId(occurrenceId: string): string {
   return `reminder-${occurrenceId}`;
 }
 
-export function getReminderTime({ startsAt }: OccurrenceDto): Date {
+function getReminderTime({ startsAt }: OccurrenceDto): Date {
   return new Date(Date.parse(startsAt) - REMINDER_LEAD_TIME_MS);
 }
 
-export function needsReminder(occurrence: OccurrenceDto, now: Date): boolean {
+function needsReminder(occurrence: OccurrenceDto, now: Date): boolean {
   return !hasPassed(getReminderTime(occurrence), now);
 }
 
