@@ -5,11 +5,11 @@ import {
   setUpServer,
   testApi,
 } from '@test/support/acceptance';
-import { pressButton, pressControl } from '@test/support/interactions';
+import { pickValue, pressButton, pressControl } from '@test/support/interactions';
 import { launchAtPlan } from '@test/support/launchAtPlan';
 import { PHONE_TIME_ZONES, setUpPhoneTimeZone } from '@test/support/phoneTimeZone';
 import { completeSignIn } from '@test/support/signInSteps';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 setUpServer();
@@ -69,6 +69,20 @@ describe('the phone calendar', () => {
     await addToPhoneCalendar();
 
     expect(await screen.findByText(/already in your calendar/)).toBeOnTheScreen();
+    expect(phone.deviceCalendar.events).toHaveLength(1);
+  });
+
+  it('holds one event after a double tap', async () => {
+    const phone = await launchAtPlan(await testApi.createPublishedPlan());
+    await pressButton('Add to calendar');
+    const button = await screen.findByRole('button', { name: 'Phone calendar' });
+
+    act(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    await screen.findByText('Added to your calendar');
     expect(phone.deviceCalendar.events).toHaveLength(1);
   });
 
@@ -169,11 +183,6 @@ describe('a venue', () => {
     const phone = await launchAtPlan(await testApi.createPublishedPlan({ openingHours }));
     await pressButton('Add to calendar');
     return phone;
-  }
-
-  async function pickValue(fieldName: RegExp, value: string): Promise<void> {
-    await pressButton(fieldName);
-    fireEvent.changeText(screen.getByTestId('date-picker'), value);
   }
 
   it('is not offered app plans', async () => {

@@ -11,6 +11,7 @@ import { pressButton, pressControl } from '@test/support/interactions';
 import { launchAtPlan } from '@test/support/launchAtPlan';
 import { setUpPhoneTimeZone } from '@test/support/phoneTimeZone';
 import { quitApp } from '@test/support/quitApp';
+import { stallRequests } from '@test/support/stallRequests';
 import { screen } from '@testing-library/react-native';
 import * as WebBrowser from 'expo-web-browser';
 import { Linking, Platform, Share } from 'react-native';
@@ -116,9 +117,7 @@ describe('loading', () => {
       occurrences: TWO_SATURDAYS,
     });
     const phone = await launchApp();
-    phone.httpClient.interceptors.request.use((request) =>
-      request.url === `/plans/${plan.id}` ? new Promise(() => undefined) : request,
-    );
+    stallRequests(phone, ({ url }) => url === `/plans/${plan.id}`);
 
     await pressButton(/^Jazz night/);
 
@@ -150,6 +149,19 @@ describe('loading', () => {
 
     expect(await screen.findByText('No longer available')).toBeOnTheScreen();
     expect(screen.queryByText(plan.body)).toBeNull();
+  });
+
+  it('drops the card of a plan that turns out to be archived', async () => {
+    const session = await testApi.createSession({ role: 'creator' });
+    const plan = await testApi.createPublishedPlan({ title: 'Jazz', creatorId: session.user.id });
+    await launchApp();
+    await screen.findByText('Jazz');
+    await testApi.sendRequest('DELETE', `/me/plans/${plan.id}`, { session });
+
+    await pressButton(/^Jazz/);
+    await pressButton('Browse plans');
+
+    expect(await screen.findByText('No plans yet')).toBeOnTheScreen();
   });
 
   it('shows "No longer available" for a link with a malformed id', async () => {

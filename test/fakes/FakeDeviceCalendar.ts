@@ -10,6 +10,8 @@ export class FakeDeviceCalendar extends FakePermissionSource implements DeviceCa
   async addEvent(event: CalendarEvent): Promise<AddEventResult> {
     if (!this.hasWritableCalendar) return 'noWritableCalendar';
     if (this.events.some((other) => isSameCalendarEvent(other, event))) return 'alreadyAdded';
+    // On a phone, the search and the write are two asynchronous calls.
+    await Promise.resolve();
     this.events.push(event);
     return 'added';
   }

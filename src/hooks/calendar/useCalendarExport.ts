@@ -1,13 +1,15 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useExclusiveTask } from '@/hooks/ui/useExclusiveTask';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { AddEventResult, DeviceCalendar } from '@/services/deviceCalendar';
 import { playLightHaptic } from '@/services/haptics';
 import { useServices } from '@/services/ServicesContext';
 import { showToast } from '@/services/toast';
 import type { PlanDetailDto } from '@/store/api/api.generated';
-import { useRecordPlanEventMutation } from '@/store/api/plansApi';
+import { useAppDispatch } from '@/store/hooks';
+import { reportPlanEvent } from '@/store/thunks/planEventThunks';
 import {
   buildCalendarEvent,
   type CalendarEvent,
@@ -41,7 +43,8 @@ export function useCalendarExport(plan: PlanDetailDto, onExported: () => void): 
   const { t } = useTranslation();
   const language = useLanguage();
   const { deviceCalendar } = useServices();
-  const [recordPlanEvent] = useRecordPlanEventMutation();
+  const dispatch = useAppDispatch();
+  const runExclusively = useExclusiveTask();
   const [failure, setFailure] = useState<ExportFailure | null>(null);
   const [isExporting, setIsExporting] = useState(false);
 
@@ -65,11 +68,11 @@ export function useCalendarExport(plan: PlanDetailDto, onExported: () => void): 
     }
     if (result === 'added') {
       playLightHaptic();
-      void recordPlanEvent({ id: plan.id, planEventDto: { event: 'calendarAdd' } });
+      dispatch(reportPlanEvent(plan.id, 'calendarAdd'));
     }
     showToast({ message: t(`calendar.add.${result}`), tone: 'success' });
     onExported();
   }
 
-  return { failure, isExporting, exportEvent };
+  return { failure, isExporting, exportEvent: (span) => runExclusively(() => exportEvent(span)) };
 }

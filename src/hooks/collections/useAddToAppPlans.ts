@@ -6,7 +6,6 @@ import { useRequireOnline } from '@/hooks/account/useRequireOnline';
 import { showErrorToast } from '@/services/errorToast';
 import { playLightHaptic } from '@/services/haptics';
 import { showToast } from '@/services/toast';
-import { useRecordPlanEventMutation } from '@/store/api/plansApi';
 import { useAppDispatch } from '@/store/hooks';
 import type { SaveTarget } from '@/store/slices/collectionPickerSlice';
 import { saveToDefaultCollection } from '@/store/thunks/savedPlanThunks';
@@ -18,11 +17,9 @@ export function useAddToAppPlans(): (target: SaveTarget) => void {
   const dispatch = useAppDispatch();
   const requireOnline = useRequireOnline();
   const requireAccount = useRequireAccount();
-  const [recordPlanEvent] = useRecordPlanEventMutation();
 
   async function addToAppPlans(target: SaveTarget): Promise<void> {
     await dispatch(saveToDefaultCollection(target));
-    void recordPlanEvent({ id: target.planId, planEventDto: { event: 'calendarAdd' } });
     playLightHaptic();
     showToast({
       tone: 'success',

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import type { PlanSummaryDto } from '@/store/api/api.generated';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectIsOnline } from '@/store/slices/networkSlice';
-import { reportPlanView } from '@/store/thunks/planViewThunks';
+import { reportPlanView } from '@/store/thunks/planEventThunks';
 
 /** Counts a view in the creator's statistics once `plan` is loaded and the phone is online. */
 export function useReportPlanView(plan: Pick<PlanSummaryDto, 'id' | 'creator'> | undefined): void {

@@ -1,8 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { RootState } from '@/store/storeTypes';
+import { getErrorCode } from '@/utils/errors/apiError';
 
 import { generatedApi, type SavedPlanListDto } from './api.generated';
+
+/** A 404 means that the lists still show a collection or a plan that was deleted or archived. */
+function getOutdatedTags(_result: unknown, error: unknown): ('Collection' | 'SavedPlan')[] {
+  return getErrorCode(error) === 'NOT_FOUND' ? ['Collection', 'SavedPlan'] : [];
+}
 
 /** Writes go through `collectionThunks` and `savedPlanThunks`, which keep both lists up to date. */
 export const collectionsApi = generatedApi.enhanceEndpoints({
@@ -10,6 +16,10 @@ export const collectionsApi = generatedApi.enhanceEndpoints({
     listCollections: { providesTags: ['Collection'] },
     // The list embeds plan details, so a change to any plan outdates it.
     listSavedPlans: { providesTags: ['SavedPlan', 'Plan'] },
+    renameCollection: { invalidatesTags: getOutdatedTags },
+    deleteCollection: { invalidatesTags: getOutdatedTags },
+    savePlan: { invalidatesTags: getOutdatedTags },
+    removeSavedPlan: { invalidatesTags: getOutdatedTags },
   },
 });
 

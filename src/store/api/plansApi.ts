@@ -1,4 +1,5 @@
 import type { RootState } from '@/store/storeTypes';
+import { getErrorCode } from '@/utils/errors/apiError';
 
 import {
   generatedApi,
@@ -19,7 +20,16 @@ export const plansApi = generatedApi
       listPlanPins: { providesTags: LIST_TAGS },
       listAreas: { providesTags: LIST_TAGS },
       getPlanCalendar: { providesTags: LIST_TAGS },
-      getPlan: { providesTags: (_plan, _error, { id }) => [{ type: 'Plan', id }] },
+      getPlan: {
+        providesTags: (_plan, _error, { id }) => [{ type: 'Plan', id }],
+        // A 404 means that the plan was archived, so its card, pin and reminder are outdated too.
+        async onQueryStarted(_arg, { dispatch, queryFulfilled }) {
+          await queryFulfilled.catch(({ error }) => {
+            if (getErrorCode(error) !== 'NOT_FOUND') return;
+            dispatch(generatedApi.util.invalidateTags(['PlanList', 'SavedPlan']));
+          });
+        },
+      },
     },
   })
   .injectEndpoints({
@@ -45,7 +55,6 @@ export const {
   useListAreasQuery,
   useListPlanPagesInfiniteQuery,
   useListPlanPinsQuery,
-  useRecordPlanEventMutation,
 } = plansApi;
 
 /** Finds planId in the loaded lists, preferring a card that shows occurrenceId. */

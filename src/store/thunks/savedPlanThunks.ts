@@ -9,9 +9,12 @@ import {
   addToSavedList,
   hasSavedPlanDetail,
   removeFromSavedList,
+  serializeSavedPlanKey,
   type SavedPlanKey,
 } from '@/utils/collections/savedPlanList';
 import { getReminderId } from '@/utils/reminders/deriveReminders';
+
+import { reportPlanEvent } from './planEventThunks';
 
 const { endpoints, util } = collectionsApi;
 
@@ -55,13 +58,17 @@ export function saveToDefaultCollection({
   planId,
   occurrenceId,
 }: SaveTarget): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
+    const previousKeys = selectSavedPlanList(getState())?.items.map(serializeSavedPlanKey);
     const savedPlan = await dispatch(
       endpoints.savePlanToDefaultCollection.initiate({
         planId,
         savePlanDto: createSaveBody(occurrenceId),
       }),
     ).unwrap();
+    if (!previousKeys?.includes(serializeSavedPlanKey(savedPlan))) {
+      dispatch(reportPlanEvent(planId, 'calendarAdd'));
+    }
     dispatch(util.invalidateTags(['Collection']));
     await dispatch(applyConfirmedChange(addToCache(savedPlan)));
     await dispatch(completeSave(savedPlan));
