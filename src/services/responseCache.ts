@@ -128,6 +128,12 @@ export class ResponseCache {
     );
   }
 
+  deleteAllPartitions(): Promise<void> {
+    return this.enqueueOperation(() =>
+      deleteRows((storageKey) => storageKey.startsWith(KEY_PREFIX)),
+    );
+  }
+
   /** Discards the partition if `operation` fails, since its content can be fetched again. */
   private runInPartition<Result>(
     partition: CachePartition,

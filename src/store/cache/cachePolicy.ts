@@ -1,9 +1,10 @@
 import type { InfiniteData } from '@reduxjs/toolkit/query';
 
 import type { CachePartition } from '@/services/responseCache';
-import type { PlanPinListDto, SavedPlanListDto } from '@/store/api/api.generated';
+import type { CountPlansApiArg, PlanPinListDto, SavedPlanListDto } from '@/store/api/api.generated';
 import { compactPins } from '@/utils/cache/compactPins';
 import { compactSavedPlans } from '@/utils/cache/compactSavedPlans';
+import { createMadridMoment, getMadridDay, type Instant } from '@/utils/dates/madridTime';
 
 /**
  * Android allows AsyncStorage 6 MB in total. These limits leave room for the persisted slices and
@@ -73,6 +74,15 @@ export function getCachePartition(
   const { maxBytes, isPrivate } = PARTITIONS[name];
   if (isPrivate && currentUserId === null) return undefined;
   return { name, maxBytes, userId: isPrivate ? currentUserId : null };
+}
+
+/** The key of a date preset includes the last day that it covers, so no later day restores it. */
+export function getEntryKey(cacheKey: string, args: unknown, now: Instant): string {
+  const { datePreset } = (args ?? {}) as CountPlansApiArg;
+  if (!datePreset) return cacheKey;
+
+  const periodEnd = createMadridMoment(now).endOf(datePreset === 'today' ? 'day' : 'isoWeek');
+  return `${cacheKey}:${getMadridDay(periodEnd.toDate())}`;
 }
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown, unknown> {

@@ -9,6 +9,8 @@ interface CachedQuery {
   args: unknown;
   /** RTK Query's key for the endpoint and its arguments. */
   cacheKey: string;
+  /** The response's key in `partition`. */
+  entryKey: string;
   partition: CachePartition;
 }
 
@@ -33,7 +35,7 @@ function isAwaitingData(state: RootState, { cacheKey, partition }: CachedQuery):
 /** Gives a query its cached data without affecting its request, whose response then replaces it. */
 export function restoreQuery(query: CachedQuery): AppThunk<Promise<void>> {
   return async (dispatch, getState, { responseCache }) => {
-    const value = await responseCache.readResponse(query.partition, query.cacheKey);
+    const value = await responseCache.readResponse(query.partition, query.entryKey);
 
     if (value !== undefined && isAwaitingData(getState(), query)) {
       const patch = { op: 'replace' as const, path: [], value };

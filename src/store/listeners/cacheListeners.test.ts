@@ -73,6 +73,25 @@ describe('lists', () => {
   });
 });
 
+describe('a list cached on Friday 12 February', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    ['today', '2027-02-12T23:59:00+01:00', ['Jazz']],
+    ['today', '2027-02-13T00:00:00+01:00', undefined],
+    ['weekend', '2027-02-14T23:59:00+01:00', ['Jazz']],
+    ['weekend', '2027-02-15T00:00:00+01:00', undefined],
+  ] as const)('under %s is restored at %s as %j', async (datePreset, instant, expectedTitles) => {
+    jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-02-12T12:00:00+01:00'));
+    await loadTitles(await startStore({ api: createListApi('Jazz') }), { datePreset });
+    jest.spyOn(Date, 'now').mockReturnValue(Date.parse(instant));
+
+    const store = await startStore();
+
+    expect(await loadTitles(store, { datePreset })).toEqual(expectedTitles);
+  });
+});
+
 describe('details', () => {
   it('deletes a plan that the API no longer has', async () => {
     const plan = createPlanDetail();
@@ -106,6 +125,18 @@ describe("a member's data", () => {
       expect(await readStoredText()).not.toMatch(new RegExp(`Date nights|${session.user.email}`));
     },
   );
+
+  it('is erased from the public responses too when the account is deleted', async () => {
+    const session = createSession({ role: 'creator' });
+    const creator = { id: session.user.id, displayName: 'Marta Gil' };
+    const api = new FakeApi().setData('GET /plans', { items: [createPlanSummary({ creator })] });
+    const store = await startStore({ api, session });
+    await loadTitles(store);
+
+    store.dispatch(signedOut('accountDeleted'));
+
+    expect(await readStoredText()).not.toContain('Marta Gil');
+  });
 
   it('is written after an optimistic update once its request has settled', async () => {
     const api = createCollectionsApi();

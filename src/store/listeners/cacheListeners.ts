@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { QueryStatus } from '@reduxjs/toolkit/query';
 
-import { compactResponse, getCachePartition } from '@/store/cache/cachePolicy';
+import { compactResponse, getCachePartition, getEntryKey } from '@/store/cache/cachePolicy';
 import { restoreQuery } from '@/store/cache/restoreQuery';
 import { appStarted } from '@/store/lifecycleActions';
 import { selectCurrentUserId, signedOut } from '@/store/slices/sessionSlice';
@@ -28,9 +28,10 @@ async function syncQuery(
   const partition = getCachePartition(endpointName, args, selectCurrentUserId(getState()));
   if (!partition) return;
 
+  const entryKey = getEntryKey(cacheKey, args, Date.now());
   const hasResponse = query.fulfilledTimeStamp !== undefined;
   if (getErrorCode(query.error) === 'NOT_FOUND') {
-    await responseCache.deleteResponse(partition, cacheKey);
+    await responseCache.deleteResponse(partition, entryKey);
   } else if (hasResponse && data !== previousQuery?.data) {
     const isPatch = query.fulfilledTimeStamp === previousQuery?.fulfilledTimeStamp;
     if (isPatch && hasPendingMutation(getState())) {
@@ -39,17 +40,20 @@ async function syncQuery(
       if (getState().api.queries[cacheKey]?.data !== data) return;
     }
     const response = compactResponse(endpointName, data, partition.maxBytes);
-    await responseCache.writeResponse(partition, cacheKey, response);
+    await responseCache.writeResponse(partition, entryKey, response);
   } else if (!previousQuery) {
-    await dispatch(restoreQuery({ endpointName, args, cacheKey, partition }));
+    await dispatch(restoreQuery({ endpointName, args, cacheKey, entryKey, partition }));
   }
 }
 
 export function addCacheListeners(startListening: AppStartListening): void {
   startListening({
     matcher: isAnyOf(appStarted, signedOut),
-    effect: (_action, { extra, getState }) =>
-      extra.responseCache.deleteObsoletePartitions(selectCurrentUserId(getState())),
+    // Public responses hold the name, plans and reviews of a deleted account.
+    effect: (action, { extra: { responseCache }, getState }) =>
+      signedOut.match(action) && action.payload === 'accountDeleted'
+        ? responseCache.deleteAllPartitions()
+        : responseCache.deleteObsoletePartitions(selectCurrentUserId(getState())),
   });
 
   startListening({
