@@ -12,6 +12,17 @@ jest.mock('expo-constants', () => ({
   default: { expoConfig: jest.requireActual('../../app.config').default },
 }));
 
+// The methods of jest-expo's own native modules return undefined.
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: () => ({ remove: jest.fn() }),
+  getNetworkStateAsync: jest.fn().mockResolvedValue({ isConnected: true }),
+}));
+jest.mock('expo-location', () => ({
+  getForegroundPermissionsAsync: jest
+    .fn()
+    .mockResolvedValue({ granted: false, status: 'undetermined' }),
+}));
+
 // On Android, importing the date picker requires its native modules.
 Object.assign(NativeModules, {
   RNCDatePicker: {},
@@ -25,7 +36,8 @@ jest.requireActual('../../index');
 
 it('mounts every tab from the production entry point', async () => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-  const [[, getRootComponent]] = registerComponent.mock.calls;
+  // Importing `expo` registers a placeholder, which the entry point's registration replaces.
+  const [[, getRootComponent]] = registerComponent.mock.calls.slice(-1);
   const RootComponent = getRootComponent();
 
   render(<RootComponent />);

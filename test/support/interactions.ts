@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { assertControlsAreAccessible } from './accessibilityCheck';
+
 /** Presses the last match, which is the topmost one when a sheet or dialog is open. */
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
   const matches = await screen.findAllByRole(role, { name, disabled: false });
+  assertControlsAreAccessible();
   fireEvent.press(matches[matches.length - 1]);
 }
 

@@ -1,3 +1,6 @@
+// First, because afterEach hooks run in order and the testing library's hook unmounts the tree.
+import './registerAccessibilityCheck';
+
 import Ionicons from '@expo/vector-icons/Ionicons';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';

@@ -1,0 +1,3 @@
+import { assertControlsAreAccessible } from './accessibilityCheck';
+
+afterEach(assertControlsAreAccessible);
