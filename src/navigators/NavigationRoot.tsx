@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import type { PropsWithChildren, ReactElement } from 'react';
 
@@ -9,6 +13,7 @@ import { createLinking } from './linking';
 
 export function NavigationRoot({ children }: PropsWithChildren): ReactElement {
   const { notificationAccess } = useServices();
+  const navigationRef = useNavigationContainerRef();
   const { colors, isDark } = useTheme();
   const navigationTheme = {
     ...DefaultTheme,
@@ -18,8 +23,9 @@ export function NavigationRoot({ children }: PropsWithChildren): ReactElement {
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={navigationTheme}
-      linking={createLinking(notificationAccess)}
+      linking={createLinking(notificationAccess, () => navigationRef.getRootState()?.routes ?? [])}
       onReady={SplashScreen.hide}
     >
       {children}

@@ -1,5 +1,11 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import {
+  CommonActions,
+  getActionFromState,
+  type LinkingOptions,
+  type Route,
+} from '@react-navigation/native';
 import * as Linking from 'expo-linking';
+import { shallowEqual } from 'react-redux';
 
 import { subscribeToLinks } from '@/services/incomingLinks';
 import type { NotificationAccess } from '@/services/notifier';
@@ -36,14 +42,33 @@ const config: LinkingOptions<RootStackParamList>['config'] = {
   },
 };
 
+type RouteTarget = Pick<Route<string>, 'name' | 'params'>;
+
+/** By default a link reuses the top screen, which would drop a review that is being written. */
+function wouldReplaceOpenPlan(linkRoute: RouteTarget, topRoute: RouteTarget | undefined): boolean {
+  return (
+    linkRoute.name === 'PlanDetail' &&
+    topRoute?.name === 'PlanDetail' &&
+    !shallowEqual(linkRoute.params, topRoute.params)
+  );
+}
+
 /** Routes both deep links and presses on reminders, at a cold start and while the app runs. */
 export function createLinking(
   notificationAccess: NotificationAccess,
+  getOpenRoutes: () => Route<string>[],
 ): LinkingOptions<RootStackParamList> {
   return {
     prefixes: [DEEP_LINK_PREFIX],
     config,
     getInitialURL: async () => (await notificationAccess.getLaunchUrl()) ?? Linking.getInitialURL(),
     subscribe: (openUrl) => subscribeToLinks(notificationAccess, openUrl),
+    getActionFromState: (linkState, options) => {
+      const openRoutes = getOpenRoutes();
+      const linkRoute = linkState.routes[linkState.routes.length - 1];
+      return wouldReplaceOpenPlan(linkRoute, openRoutes.at(-1))
+        ? CommonActions.reset({ routes: [...openRoutes, linkRoute] })
+        : getActionFromState(linkState, options);
+    },
   };
 }
