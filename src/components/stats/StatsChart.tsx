@@ -56,7 +56,8 @@ export function StatsChart({ days, metric }: StatsChartProps): ReactElement {
   return (
     <View
       accessible
-      role="slider"
+      // `role="slider"` does not give iOS the trait that enables VoiceOver's swipe up and down.
+      accessibilityRole="adjustable"
       aria-label={t('creator.stats.chartSummary', {
         metric: t(`creator.stats.metrics.${metric}`),
         peak: describeDay(peakIndex),

@@ -18,7 +18,7 @@ it('shows the value of the busiest day at first', () => {
 });
 
 it('shows the value of a touched day', () => {
-  const chart = screen.getByRole('slider');
+  const chart = screen.getByRole('adjustable');
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
 
   fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 250 } });
@@ -27,13 +27,13 @@ it('shows the value of a touched day', () => {
 });
 
 it('summarizes the chart for a screen reader', () => {
-  expect(screen.getByRole('slider')).toHaveAccessibleName(
+  expect(screen.getByRole('adjustable')).toHaveAccessibleName(
     'Views per day. Best day: 12 January, 70 views',
   );
 });
 
 it('lets a screen reader step through the days', () => {
-  const chart = screen.getByRole('slider');
+  const chart = screen.getByRole('adjustable');
 
   fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
 
@@ -50,5 +50,5 @@ it('explains a metric without activity', () => {
   fireEvent.press(screen.getByRole('radio', { name: '0 calendar adds' }));
 
   expect(screen.getByText(/^Nobody has added your plans/)).toBeOnTheScreen();
-  expect(screen.queryByRole('slider')).toBeNull();
+  expect(screen.queryByRole('adjustable')).toBeNull();
 });

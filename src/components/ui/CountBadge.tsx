@@ -17,7 +17,7 @@ export function CountBadge({ count }: CountBadgeProps): ReactElement | null {
   if (count === 0) return null;
 
   return (
-    <View style={styles.badge}>
+    <View aria-hidden style={styles.badge}>
       <Text weight="extraBold" color="onPrimary" allowFontScaling={false} style={styles.count}>
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
@@ -38,6 +38,7 @@ const createStyles = ({ colors }: Theme) =>
       paddingHorizontal: spacing.xs,
       borderRadius: radii.pill,
       backgroundColor: colors.primary,
+      pointerEvents: 'none',
     },
     count: { fontSize: 11, lineHeight: 14 },
   });
