@@ -39,7 +39,7 @@ async function writePlan(app: AppDriver): Promise<void> {
   await app.getButton('Add 1 date').click();
   await app.getButton('Next').click();
   await app.getButton('Submit for review').click();
-  await expect(app.page.getByText('Sent for review')).toBeVisible();
+  await expect(app.page.getByText('Submitted for review')).toBeVisible();
 }
 
 async function openReviewQueue(app: AppDriver): Promise<void> {

@@ -35,7 +35,7 @@ export async function saveDraft(): Promise<void> {
 export async function submitPlan(): Promise<void> {
   await openStep('preview');
   await pressButton('Submit for review');
-  await screen.findByText('Sent for review');
+  await screen.findByText('Submitted for review');
 }
 
 export async function listServerPlans({ session }: CreatorPhone): Promise<MyPlanDto[]> {

@@ -15,7 +15,7 @@ export const application: Translations['application'] = {
   },
   pending: {
     title: 'Estem llegint la teua sol·licitud',
-    message: 'Veuràs la resposta ací mateix.',
+    message: 'Voràs la resposta ací mateix.',
   },
   approved: {
     title: 'Ja pots crear plans',
@@ -33,7 +33,7 @@ export const application: Translations['application'] = {
   },
   reviewer: {
     title: 'Només per a membres',
-    message: "El teu compte revisa plans, així que no pot escriure'n també.",
+    message: "El teu compte revisa plans, així que no pot escriure'n.",
   },
   applyAgain: 'Torna a sol·licitar-ho',
   sentAt: 'Enviada {{time}}',

@@ -71,7 +71,7 @@ export const managePlans: Translations['managePlans'] = {
     hint: 'Es veu de seguida, sense revisió.',
     rowLabel: 'Cancel·la {{date}}',
     title: 'Vols cancel·lar esta data?',
-    message: "{{date}}\nQui l'haja guardada la veurà cancel·lada. No es pot desfer.",
+    message: "{{date}}\nQui l'haja guardada la vorà cancel·lada. No es pot desfer.",
     confirm: 'Cancel·la la data',
     keep: 'Mantín-la',
     success: 'Data cancel·lada',

@@ -31,7 +31,7 @@ export const application = {
   },
   reviewer: {
     title: 'Only members can apply',
-    message: 'Your account reviews plans, so it cannot write them too.',
+    message: "Your account reviews plans, so it can't write them too.",
   },
   applyAgain: 'Apply again',
   sentAt: 'Sent {{time}}',

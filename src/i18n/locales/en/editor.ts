@@ -21,7 +21,7 @@ export const editor = {
     recommendation: 'Your tip',
     language: 'Written in',
     address: 'Address',
-    position: 'Pin on the map',
+    position: 'Map pin',
     area: 'Area',
     priceMin: 'Price',
     priceMax: 'Highest price',
@@ -158,9 +158,9 @@ export const editor = {
     unreachable: 'No connection. Your draft is kept on this phone.',
   },
   submitted: {
-    title: 'Sent for review',
+    title: 'Submitted for review',
     message: "“{{title}}” goes live as soon as it's approved.",
-    action: 'See my plans',
+    action: 'Manage plans',
   },
   access: {
     signInTitle: 'Sign in to keep writing',

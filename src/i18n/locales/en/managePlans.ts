@@ -17,7 +17,7 @@ export const managePlans = {
   },
   editStatuses: {
     rejected: 'Live, edit rejected',
-    draft: 'Live, edit not sent',
+    draft: 'Live, edit not submitted',
     pending: 'Live, edit pending',
   },
   untitled: 'Untitled plan',

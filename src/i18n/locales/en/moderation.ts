@@ -7,7 +7,7 @@ export const moderation = {
   empty: {
     revisions: {
       title: 'No plans to review',
-      message: 'New plans and edits appear here as creators send them.',
+      message: 'New plans and edits appear here as creators submit them.',
     },
     applications: {
       title: 'No applications',
@@ -49,7 +49,7 @@ export const moderation = {
     address: 'Address',
     area: 'Area',
     position: 'Map pin',
-    websiteUrl: 'Link',
+    websiteUrl: 'Website',
     recommendation: 'Tip',
     body: 'Description',
     photos: 'Photos',
@@ -87,7 +87,7 @@ export const moderation = {
     },
     application: {
       confirmTitle: 'Approve this application?',
-      confirmMessage: '{{name}} gets a public page and can send plans for review.',
+      confirmMessage: '{{name}} gets a public page and can submit plans for review.',
       approved: 'Application approved',
     },
   },

@@ -6,7 +6,7 @@ export const application: Translations['application'] = {
     title: 'Comparte la València que conoces',
     message: 'Cada plan de Eixim lo firma alguien de aquí. Cuéntanos quién eres.',
     name: 'Nombre',
-    nameHint: 'Con él firmarás tus planes.',
+    nameHint: 'Con este nombre firmarás tus planes.',
     areaFocus: 'Tu especialidad',
     areaFocusPlaceholder: 'P. ej., conciertos en Russafa',
     pitch: 'Presentación',
@@ -33,7 +33,7 @@ export const application: Translations['application'] = {
   },
   reviewer: {
     title: 'Solo para miembros',
-    message: 'Tu cuenta revisa planes, así que no puede escribirlos también.',
+    message: 'Tu cuenta revisa planes, así que no puede escribirlos.',
   },
   applyAgain: 'Volver a solicitarlo',
   sentAt: 'Enviada {{time}}',

@@ -40,7 +40,7 @@ export const moderation: Translations['moderation'] = {
       action: 'Volver a la cola',
     },
     replaced: {
-      title: 'Hay una versión más nueva',
+      title: 'Hay una versión más reciente',
       message: 'Este plan ha cambiado desde que lo abriste.',
       action: 'Revisarla',
     },
@@ -54,7 +54,7 @@ export const moderation: Translations['moderation'] = {
     address: 'Dirección',
     area: 'Zona',
     position: 'Punto en el mapa',
-    websiteUrl: 'Enlace',
+    websiteUrl: 'Web',
     recommendation: 'Consejo',
     body: 'Descripción',
     photos: 'Fotos',
@@ -100,19 +100,19 @@ export const moderation: Translations['moderation'] = {
     plan: {
       title: 'Rechazar plan',
       placeholder: 'Explica qué hay que cambiar.',
-      submit: 'Enviar rechazo',
+      submit: 'Rechazar y enviar',
       success: 'Plan rechazado',
     },
     edit: {
       title: 'Rechazar edición',
       placeholder: 'Explica qué hay que cambiar. El plan publicado sigue igual.',
-      submit: 'Enviar rechazo',
+      submit: 'Rechazar y enviar',
       success: 'Edición rechazada',
     },
     application: {
       title: 'Rechazar solicitud',
       placeholder: 'Explica qué falta. Podrá volver a solicitarlo.',
-      submit: 'Enviar rechazo',
+      submit: 'Rechazar y enviar',
       success: 'Solicitud rechazada',
     },
     archive: {
