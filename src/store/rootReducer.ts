@@ -13,6 +13,7 @@ import { planViewsSlice } from './slices/planViewsSlice';
 import { remindersSlice } from './slices/remindersSlice';
 import { sessionSlice } from './slices/sessionSlice';
 import { settingsSlice } from './slices/settingsSlice';
+import { unsentInputSlice } from './slices/unsentInputSlice';
 
 /** Stores a slice under its own key, `persist:<name>`, which no cache version affects. */
 function persistSlice<State>(
@@ -38,4 +39,5 @@ export const rootReducer = combineReducers({
   reminders: persistSlice(remindersSlice),
   session: persistSlice(sessionSlice),
   settings: persistSlice(settingsSlice, { blacklist: ['deviceLanguage'] }),
+  unsentInput: unsentInputSlice.reducer,
 });

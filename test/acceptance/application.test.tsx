@@ -1,4 +1,10 @@
-import { createSignedInPhone, launchApp, setOnline, setUpServer } from '@test/support/acceptance';
+import {
+  createSignedInPhone,
+  launchApp,
+  setOnline,
+  setUpServer,
+  type SignedInPhone,
+} from '@test/support/acceptance';
 import { returnToForeground } from '@test/support/appState';
 import { enterText, openTab, pressButton } from '@test/support/interactions';
 import {
@@ -6,13 +12,14 @@ import {
   postAsReviewer,
   createApplication,
 } from '@test/support/publishingRequests';
+import { completeSignIn, revokeSession } from '@test/support/signInSteps';
 import { screen } from '@testing-library/react-native';
 
 const PENDING_HEADING = "We're reading your application";
 
 setUpServer();
 
-let phone: Awaited<ReturnType<typeof createSignedInPhone>>;
+let phone: SignedInPhone;
 
 beforeEach(async () => {
   phone = await createSignedInPhone({ displayName: 'Marta Gil' });
@@ -69,6 +76,16 @@ describe('the application form', () => {
     await pressButton('Keep editing');
 
     expect(await screen.findByLabelText('Pitch')).toHaveDisplayValue('I book small concerts.');
+  });
+
+  it('restores the typed text after a revoked session and a new sign-in', async () => {
+    await revokeSession(phone.session);
+    await returnToForeground();
+
+    await pressButton('Sign in');
+    await completeSignIn(phone.session.user.email);
+
+    expect(await screen.findByDisplayValue('I book small concerts.')).toBeOnTheScreen();
   });
 
   it('keeps the typed text when it is sent offline', async () => {

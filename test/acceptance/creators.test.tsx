@@ -4,10 +4,13 @@ import {
   setOnline,
   setUpServer,
   testApi,
+  type SignedInPhone,
 } from '@test/support/acceptance';
+import { returnToForeground } from '@test/support/appState';
 import { enterText, openTab, pressButton, pressControl } from '@test/support/interactions';
 import { quitApp } from '@test/support/quitApp';
-import { completeSignIn } from '@test/support/signInSteps';
+import { completeSignIn, revokeSession } from '@test/support/signInSteps';
+import { stallRequests } from '@test/support/stallRequests';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { CreatorDto, CreatorStatsDto, SignInResultDto } from '@/store/api/api.generated';
@@ -80,9 +83,12 @@ describe('the creator page', () => {
 });
 
 describe("a creator's own page", () => {
+  let phone: SignedInPhone;
+
   beforeEach(async () => {
     await testApi.sendRequest('POST', `/plans/${planId}/stats`, { body: { event: 'calendarAdd' } });
-    await launchApp(await createSignedInPhone({ email: CREATOR_EMAIL }));
+    phone = await createSignedInPhone({ email: CREATOR_EMAIL });
+    await launchApp(phone);
     await openCreatorPage();
   });
 
@@ -128,6 +134,18 @@ describe("a creator's own page", () => {
     expect(await screen.findByText(/^Opens instagram\.com\/neusalmar\./)).toBeOnTheScreen();
   });
 
+  it('restores unsaved text after a revoked session and a new sign-in', async () => {
+    await pressButton('Edit your page');
+    await enterText('Bio', 'Half a sentence');
+    await revokeSession(phone.session);
+    await returnToForeground();
+
+    await pressButton('Sign in');
+    await completeSignIn(CREATOR_EMAIL);
+
+    expect(await screen.findByDisplayValue('Half a sentence')).toBeOnTheScreen();
+  });
+
   it('asks before leaving the form with unsaved text', async () => {
     await pressButton('Edit your page');
     await enterText('Bio', 'Half a sentence');
@@ -154,7 +172,7 @@ describe('following', () => {
   it('shows the follow before the server answers', async () => {
     const phone = await launchApp(await createSignedInPhone());
     await openCreatorPage();
-    phone.httpClient.interceptors.request.use(() => new Promise(() => undefined));
+    stallRequests(phone);
 
     await pressButton('Follow Neus Ferrer');
 

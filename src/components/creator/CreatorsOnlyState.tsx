@@ -3,11 +3,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StateView } from '@/components/feedback/StateView';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useRequireAccount } from '@/hooks/account/useRequireAccount';
 
-/** Shown to any other role in place of a creator's screen. */
+/** Shown to a visitor or any other role in place of a creator's screen. */
 export function CreatorsOnlyState({ message }: { message: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const user = useCurrentUser();
+  const requireAccount = useRequireAccount();
+
+  if (!user) {
+    return (
+      <StateView
+        icon="create-outline"
+        title={t('editor.access.signInTitle')}
+        message={t('editor.access.signInMessage')}
+        action={{ label: t('account.signIn'), onPress: () => requireAccount('profile') }}
+      />
+    );
+  }
 
   return (
     <StateView

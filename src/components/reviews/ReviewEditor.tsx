@@ -6,6 +6,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { LIMITS } from '@/constants/contract.generated';
+import { useUnsentInput } from '@/hooks/forms/useUnsentInput';
 import { showToast } from '@/services/toast';
 import type { ReviewDto } from '@/store/api/api.generated';
 import { useWriteMyReviewMutation } from '@/store/api/reviewsApi';
@@ -30,13 +31,15 @@ export function ReviewEditor({
 }: ReviewEditorProps): ReactElement {
   const { t } = useTranslation();
   const [writeReview, { error, isLoading }] = useWriteMyReviewMutation();
-  const { control, handleSubmit } = useForm<ReviewForm>({
+  const form = useForm<ReviewForm>({
     resolver: createFormResolver(ReviewForm),
     defaultValues: { rating: ownReview?.rating ?? 0, text: ownReview?.text ?? '' },
   });
+  const { control, handleSubmit } = form;
   const ratingInput = useController({ control, name: 'rating' });
   const textInput = useController({ control, name: 'text' });
   const { isDirty } = useFormState({ control });
+  useUnsentInput(`review/${planId}`, form);
 
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 

@@ -1,8 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type Control, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmDiscard } from '@/hooks/forms/useConfirmDiscard';
+import { useConfirmLeave } from '@/hooks/forms/useConfirmLeave';
+import { useUnsentInput } from '@/hooks/forms/useUnsentInput';
 import { showErrorToast } from '@/services/errorToast';
 import { useCreateApplicationMutation } from '@/store/api/applicationsApi';
 import { getFieldErrorMessage } from '@/utils/errors/errorMessages';
@@ -28,18 +28,15 @@ export function useApplicationForm({
   links = [],
 }: Partial<ApplicationForm>): ApplicationFormState {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const confirmDiscard = useConfirmDiscard();
   const [createApplication] = useCreateApplicationMutation();
-  const { control, handleSubmit, setError } = useForm<ApplicationForm>({
+  const form = useForm<ApplicationForm>({
     resolver: createFormResolver(ApplicationForm),
     defaultValues: { name, areaFocus, pitch, links: links.map(abbreviateLink) },
   });
+  const { control, handleSubmit, setError } = form;
   const { isDirty, isSubmitting } = useFormState({ control });
-
-  usePreventRemove(isDirty, ({ data }) => {
-    void confirmDiscard(() => navigation.dispatch(data.action));
-  });
+  useUnsentInput('application', form);
+  useConfirmLeave(isDirty);
 
   async function sendApplication(values: ApplicationForm): Promise<void> {
     const { error } = await createApplication({ createApplicationDto: { ...values } });

@@ -1,9 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { type Control, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmDiscard } from '@/hooks/forms/useConfirmDiscard';
+import { useConfirmLeave } from '@/hooks/forms/useConfirmLeave';
+import { useUnsentInput } from '@/hooks/forms/useUnsentInput';
 import { showResultToast } from '@/services/resultToast';
 import type { CreatorDto } from '@/store/api/api.generated';
 import { useUpdateMyCreatorMutation } from '@/store/api/creatorsApi';
@@ -21,21 +22,19 @@ interface CreatorProfileFormState {
 export function useCreatorProfileForm({ bio, socialLinks }: CreatorDto): CreatorProfileFormState {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirmDiscard = useConfirmDiscard();
   const [updateCreator, { isLoading, isSuccess: isSaved }] = useUpdateMyCreatorMutation();
-  const { control, handleSubmit } = useForm<CreatorProfileForm>({
+  const form = useForm<CreatorProfileForm>({
     resolver: createFormResolver(CreatorProfileForm),
     // A response that replaces the cached profile updates only the fields that are not edited.
     values: { bio, socialLinks: socialLinks.map(abbreviateLink) },
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
+  const { control, handleSubmit } = form;
   const { isDirty } = useFormState({ control });
+  useUnsentInput('creatorProfile', form);
+  useConfirmLeave(isDirty && !isSaved);
 
-  usePreventRemove(isDirty && !isSaved, ({ data }) => {
-    void confirmDiscard(() => navigation.dispatch(data.action));
-  });
-
-  // An effect, so that the render which lifts usePreventRemove comes first.
+  // An effect, so that the render which lifts useConfirmLeave comes first.
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);

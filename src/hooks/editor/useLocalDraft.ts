@@ -1,17 +1,15 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { useStore } from 'react-redux';
 
 import { useLanguage } from '@/i18n/useLanguage';
 import type { MyPlanDto, UserDto } from '@/store/api/api.generated';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppStore } from '@/store/hooks';
 import {
   localDraftRemoved,
   localDraftStored,
   selectLocalDrafts,
   type LocalDraft,
 } from '@/store/slices/draftsSlice';
-import type { RootState } from '@/store/storeTypes';
 import type { PlanForm } from '@/utils/editor/planForm';
 import { isUpdatedSince, toFormValues } from '@/utils/editor/planValues';
 
@@ -40,7 +38,7 @@ export function useLocalDraft(
   { planId, creator, serverPlan, localDraft }: EditorSource,
 ): LocalDraftActions {
   const dispatch = useAppDispatch();
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const language = useLanguage();
   const baseVersionRef = useRef<{ updatedAt: string | null; json: string | null }>(
     localDraft
