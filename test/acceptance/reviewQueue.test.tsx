@@ -4,6 +4,7 @@ import {
   setOnline,
   setUpServer,
   testApi,
+  type SignedInPhone,
 } from '@test/support/acceptance';
 import { confirmDialog } from '@test/support/confirmDialog';
 import { enterText, openTab, pressButton, pressControl } from '@test/support/interactions';
@@ -26,7 +27,7 @@ import type {
 
 setUpServer();
 
-let phone: Awaited<ReturnType<typeof createSignedInPhone>>;
+let phone: SignedInPhone;
 let creator: SignInResultDto;
 
 beforeEach(async () => {
@@ -267,7 +268,7 @@ describe('a review with two reports', () => {
       session: await testApi.createSession(),
       body: { rating: 1, text: 'Cheap followers here' },
     });
-    for (const reason of ['Spam', 'Advertising']) {
+    for (const reason of ['spam', 'It sells followers']) {
       const session = await testApi.createSession();
       await testApi.sendRequest('POST', `/reviews/${review.id}/reports`, {
         session,
@@ -276,6 +277,11 @@ describe('a review with two reports', () => {
     }
     await openQueue();
     await pressControl('radio', 'Reports · 2');
+  });
+
+  it("shows a preset reason in the reviewer's language, and a typed one as typed", async () => {
+    expect(await screen.findByText('Spam or advertising')).toBeOnTheScreen();
+    expect(screen.getByText('It sells followers')).toBeOnTheScreen();
   });
 
   it('is removed with both reports', async () => {

@@ -9,7 +9,7 @@ import { useSingleFieldForm } from '@/hooks/forms/useSingleFieldForm';
 import type { DecisionSubject } from '@/hooks/moderation/useDecision';
 import { type MutationResult, showResultToast } from '@/services/resultToast';
 import { getErrorMessage, getFieldErrorMessage } from '@/utils/errors/errorMessages';
-import { ModerationReasonForm } from '@/utils/forms/moderationForms';
+import { ReasonForm } from '@/utils/forms/moderationForms';
 import { isItemClosedError } from '@/utils/moderation/reviewQueue';
 
 interface ReasonSheetProps {
@@ -41,7 +41,7 @@ function ReasonEditor({
   }
 
   const form = useSingleFieldForm({
-    model: ModerationReasonForm,
+    model: ReasonForm,
     name: 'reason',
     onSubmit: sendReason,
   });

@@ -8,6 +8,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { PRESET_REPORT_REASONS } from '@/constants/reportReasons';
 import { useRequireOnline } from '@/hooks/account/useRequireOnline';
 import { useReportResolution } from '@/hooks/moderation/useReportResolution';
 import { useOpenPlan } from '@/hooks/plan/useOpenPlan';
@@ -27,6 +28,7 @@ export function ReportCard({ report }: { report: ReviewReportDto }): ReactElemen
   const { pendingAction, dismissReport, removeReview } = useReportResolution(report);
   const time = formatTimeAgo(report.createdAt, useNow(), useLanguage());
   const { author, planId, rating, text } = report.review;
+  const presetReason = PRESET_REPORT_REASONS.find((reason) => reason === report.reason);
 
   return (
     <Card style={styles.card}>
@@ -52,7 +54,7 @@ export function ReportCard({ report }: { report: ReviewReportDto }): ReactElemen
         tone="critical"
         icon="flag-outline"
         title={t('moderation.report.reportedAt', { time })}
-        message={report.reason}
+        message={presetReason ? t(`reviews.report.reasons.${presetReason}`) : report.reason}
       />
       <ButtonPair
         secondary={{

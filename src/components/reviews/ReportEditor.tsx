@@ -10,13 +10,14 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { TextField } from '@/components/ui/TextField';
 import { LIMITS } from '@/constants/contract.generated';
+import { PRESET_REPORT_REASONS } from '@/constants/reportReasons';
 import { useSingleFieldForm } from '@/hooks/forms/useSingleFieldForm';
 import { showToast } from '@/services/toast';
 import { useReportReviewMutation } from '@/store/api/reviewsApi';
 import { getErrorMessage } from '@/utils/errors/errorMessages';
-import { ReportForm } from '@/utils/forms/reviewForms';
+import { ReasonForm } from '@/utils/forms/moderationForms';
 
-const REASON_OPTIONS = ['spam', 'offensive', 'offTopic', 'other'] as const;
+const REASON_OPTIONS = [...PRESET_REPORT_REASONS, 'other'] as const;
 type ReasonOption = (typeof REASON_OPTIONS)[number];
 
 interface ReportEditorProps {
@@ -25,7 +26,7 @@ interface ReportEditorProps {
   onSent: () => void;
 }
 
-/** Sends the label of a listed reason, or the user's own text for "other". */
+/** Sends the key of a preset reason, or the user's own text for "other". */
 export function ReportEditor({ reviewId, onDirtyChange, onSent }: ReportEditorProps): ReactElement {
   const { t } = useTranslation();
   const [selectedOption, setSelectedOption] = useState<ReasonOption | null>(null);
@@ -42,7 +43,7 @@ export function ReportEditor({ reviewId, onDirtyChange, onSent }: ReportEditorPr
   }
 
   const otherReasonForm = useSingleFieldForm({
-    model: ReportForm,
+    model: ReasonForm,
     name: 'reason',
     onSubmit: sendReport,
   });
@@ -54,7 +55,7 @@ export function ReportEditor({ reviewId, onDirtyChange, onSent }: ReportEditorPr
 
   function submitReport(): void {
     if (isOtherSelected) otherReasonForm.submitForm();
-    else if (selectedOption) void sendReport(t(`reviews.report.reasons.${selectedOption}`));
+    else if (selectedOption) void sendReport(selectedOption);
   }
 
   return (

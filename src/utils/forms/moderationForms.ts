@@ -1,5 +1,9 @@
 import { LIMITS } from '@/constants/contract.generated';
-import type { CreateApplicationDto, ModerationReasonDto } from '@/store/api/api.generated';
+import type {
+  CreateApplicationDto,
+  ModerationReasonDto,
+  ReportReviewDto,
+} from '@/store/api/api.generated';
 
 import { TextRule } from './fieldRules';
 import { LinkListRule } from './linkRules';
@@ -18,7 +22,7 @@ export class ApplicationForm implements CreateApplicationDto {
   links: string[] = [];
 }
 
-export class ModerationReasonForm implements ModerationReasonDto {
+export class ReasonForm implements ModerationReasonDto, ReportReviewDto {
   @TextRule({ maxLength: LIMITS.reasonLength })
   reason = '';
 }

@@ -2,7 +2,7 @@ import { Min } from 'class-validator';
 
 import { LIMITS } from '@/constants/contract.generated';
 import { i18n } from '@/i18n/i18n';
-import type { ReportReviewDto, WriteReviewDto } from '@/store/api/api.generated';
+import type { WriteReviewDto } from '@/store/api/api.generated';
 
 import { TextRule } from './fieldRules';
 
@@ -13,9 +13,4 @@ export class ReviewForm implements WriteReviewDto {
 
   @TextRule({ maxLength: LIMITS.reviewLength, isOptional: true })
   text = '';
-}
-
-export class ReportForm implements ReportReviewDto {
-  @TextRule({ maxLength: LIMITS.reasonLength })
-  reason = '';
 }
