@@ -1,7 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { PlanDetailDto } from '@/store/api/api.generated';
-import { createSignedInPhone, launchApp, setUpServer, testApi } from '@test/support/acceptance';
+import {
+  createSignedInPhone,
+  launchApp,
+  setUpServer,
+  testApi,
+  type SignedInPhone,
+} from '@test/support/acceptance';
 import { confirmDialog } from '@test/support/confirmDialog';
 import {
   createCreatorPhone,
@@ -10,7 +16,6 @@ import {
   openStep,
   saveDraft,
   submitPlan,
-  type CreatorPhone,
 } from '@test/support/editorSteps';
 import {
   enterText,
@@ -24,7 +29,7 @@ import { quitApp } from '@test/support/quitApp';
 
 setUpServer();
 
-let phone: CreatorPhone;
+let phone: SignedInPhone;
 
 beforeEach(async () => {
   phone = await createCreatorPhone();

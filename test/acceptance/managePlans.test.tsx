@@ -1,4 +1,10 @@
-import { createSignedInPhone, launchApp, setOnline, setUpServer } from '@test/support/acceptance';
+import {
+  createSignedInPhone,
+  launchApp,
+  setOnline,
+  setUpServer,
+  type SignedInPhone,
+} from '@test/support/acceptance';
 import { confirmDialog } from '@test/support/confirmDialog';
 import { enterText, openTab, pressButton } from '@test/support/interactions';
 import {
@@ -13,7 +19,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 setUpServer();
 
-let phone: Awaited<ReturnType<typeof createSignedInPhone>>;
+let phone: SignedInPhone;
 
 beforeEach(async () => {
   phone = await createSignedInPhone({ role: 'creator' });

@@ -2,7 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { ApplicationDto, UserRole } from '@/store/api/api.generated';
 import { darkTheme } from '@/theme';
-import { createSignedInPhone, launchApp, setUpServer, testApi } from '@test/support/acceptance';
+import {
+  createSignedInPhone,
+  launchApp,
+  setUpServer,
+  testApi,
+  type SignedInPhone,
+} from '@test/support/acceptance';
 import { returnToForeground } from '@test/support/appState';
 import { quitApp } from '@test/support/quitApp';
 import { FakeApi } from '@test/fakes/FakeApi';
@@ -14,7 +20,7 @@ const ROLE_ENTRIES = ['Become a creator', 'New plan', 'Manage plans', 'Review qu
 
 setUpServer();
 
-async function openProfile(options?: SessionOptions): ReturnType<typeof createSignedInPhone> {
+async function openProfile(options?: SessionOptions): Promise<SignedInPhone> {
   const phone = await createSignedInPhone(options);
   await launchApp(phone);
   await openTab('Profile');

@@ -1,4 +1,5 @@
 import type { CollectionDto, PlanDetailDto, SavedPlanListDto } from '@/store/api/api.generated';
+import { getReminderId } from '@/utils/reminders/deriveReminders';
 
 import { createOccurrence, createPlanDetail } from './plan';
 
@@ -28,7 +29,7 @@ export function createSavedPlanList(...saves: Save[]): SavedPlanListDto {
         collectionId,
         planId: plan.id,
         occurrenceId,
-        reminderId: null,
+        reminderId: occurrenceId && getReminderId(occurrenceId),
         savedAt: DEFAULT_COLLECTION.createdAt,
       }),
     ),

@@ -1,6 +1,6 @@
 import type { NotificationDetails, Notifier } from '@/services/notifier';
 
-export interface PendingNotification extends NotificationDetails {
+interface PendingNotification extends NotificationDetails {
   id: string;
   at: Date;
   title: string;

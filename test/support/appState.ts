@@ -12,7 +12,7 @@ export function installAppStateEmitter(): void {
   };
 }
 
-export async function setAppState(status: AppStateStatus): Promise<void> {
+async function setAppState(status: AppStateStatus): Promise<void> {
   AppState.currentState = status;
   await act(async () => listeners.forEach((listener) => listener(status)));
 }

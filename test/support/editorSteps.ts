@@ -1,17 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { i18n } from '@/i18n/i18n';
-import type { MyPlanDto, MyPlanListDto, SignInResultDto } from '@/store/api/api.generated';
+import type { MyPlanDto, MyPlanListDto } from '@/store/api/api.generated';
 import type { EditorStep } from '@/utils/editor/planFields';
 import { DEEP_LINK_PREFIX } from '@/utils/links/deepLinks';
 
-import { createSignedInPhone, launchApp, testApi } from './acceptance';
+import { createSignedInPhone, launchApp, testApi, type SignedInPhone } from './acceptance';
 import type { FakeServices } from './fakeServices';
 import { pressButton, pressControl } from './interactions';
 
-export type CreatorPhone = FakeServices & { session: SignInResultDto };
-
-export function createCreatorPhone(): Promise<CreatorPhone> {
+export function createCreatorPhone(): Promise<SignedInPhone> {
   return createSignedInPhone({ role: 'creator' });
 }
 
@@ -38,6 +36,6 @@ export async function submitPlan(): Promise<void> {
   await screen.findByText('Submitted for review');
 }
 
-export async function listServerPlans({ session }: CreatorPhone): Promise<MyPlanDto[]> {
+export async function listServerPlans({ session }: SignedInPhone): Promise<MyPlanDto[]> {
   return (await testApi.sendRequest<MyPlanListDto>('GET', '/me/plans', { session })).items;
 }

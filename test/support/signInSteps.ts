@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import type { SignInResultDto } from '@/store/api/api.generated';
 
 import { testApi } from './acceptance';
+import { confirmDialog } from './confirmDialog';
 import { enterText, openTab, pressButton } from './interactions';
 
 /** Submits the first step of the open sign-in sheet and returns the code that the server mailed. */
@@ -22,8 +23,7 @@ export async function completeSignIn(email: string): Promise<void> {
 export async function signOutFromProfile(): Promise<void> {
   await openTab('Profile');
   await pressButton('Sign out');
-  await screen.findByText('Sign out?');
-  await pressButton('Sign out');
+  await confirmDialog('Sign out?', 'Sign out');
   await screen.findByText('Make València yours');
 }
 

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,11 +5,12 @@ import { QueryErrorState } from '@/components/feedback/QueryErrorState';
 import { StateView } from '@/components/feedback/StateView';
 import { CardListSkeleton } from '@/components/lists/CardListSkeleton';
 import type { ReviewQueueState } from '@/hooks/moderation/useReviewQueue';
+import { useBrowsePlansAction } from '@/hooks/plan/useBrowsePlansAction';
 
 /** The forbidden, error or loading state of a screen that needs the review queue. */
 export function QueuePlaceholder({ isForbidden, error, refetch }: ReviewQueueState): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const browsePlansAction = useBrowsePlansAction();
 
   if (isForbidden) {
     return (
@@ -18,10 +18,7 @@ export function QueuePlaceholder({ isForbidden, error, refetch }: ReviewQueueSta
         icon="lock-closed-outline"
         title={t('moderation.forbidden.title')}
         message={t('moderation.forbidden.message')}
-        action={{
-          label: t('creator.browsePlans'),
-          onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' })),
-        }}
+        action={browsePlansAction}
       />
     );
   }

@@ -1,8 +1,9 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/hooks/ui/useConfirm';
+import { useExclusiveTask } from '@/hooks/ui/useExclusiveTask';
 import { showErrorToast } from '@/services/errorToast';
 import { showToast } from '@/services/toast';
 import type { MyPlanDto } from '@/store/api/api.generated';
@@ -48,8 +49,7 @@ export function useDraftActions({
   const confirm = useConfirm();
   const [submitMyPlan, { data: submittedPlan }] = useSubmitMyPlanMutation();
   const [runningAction, setRunningAction] = useState<DraftActionName | null>(null);
-  // `runningAction` changes only with the next render, which a double tap can precede.
-  const isRunningRef = useRef(false);
+  const runExclusively = useExclusiveTask();
 
   function confirmConflict(conflict: SaveConflict): Promise<boolean> {
     return confirm({
@@ -75,13 +75,12 @@ export function useDraftActions({
     }
   }
 
-  async function runAction(name: DraftActionName, action: () => Promise<unknown>): Promise<void> {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    setRunningAction(name);
-    await action().catch(showRequestError);
-    isRunningRef.current = false;
-    setRunningAction(null);
+  function runAction(name: DraftActionName, action: () => Promise<unknown>): Promise<void> {
+    return runExclusively(async () => {
+      setRunningAction(name);
+      await action().catch(showRequestError);
+      setRunningAction(null);
+    });
   }
 
   async function saveChanges(): Promise<void> {

@@ -6,11 +6,10 @@ import { LIMITS } from '@/constants/contract.generated';
 import { useServices } from '@/services/ServicesContext';
 import { showToast } from '@/services/toast';
 import { useUploadPhotoWithProgressMutation } from '@/store/api/editorApi';
+import { createTaskQueue } from '@/utils/async/createTaskQueue';
 import { insertPhoto } from '@/utils/editor/insertPhoto';
 import type { DraftPhoto, PlanForm } from '@/utils/editor/planForm';
 import { createId } from '@/utils/ids/createId';
-
-import { useTaskQueue } from './useTaskQueue';
 
 export type PhotoUpload =
   { status: 'uploading'; progress: number } | { status: 'failed'; error: unknown };
@@ -38,7 +37,7 @@ export function usePhotoUploads(
   const { photoPicker } = useServices();
   const [uploadPhoto] = useUploadPhotoWithProgressMutation();
   const [uploads, setUploads] = useState<PhotoUploads['uploads']>({});
-  const enqueueTask = useTaskQueue();
+  const [enqueueTask] = useState(createTaskQueue);
   const isMountedRef = useRef(false);
 
   useEffect(() => {

@@ -1,14 +1,15 @@
+import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import type { MyPlanDto } from '@/store/api/api.generated';
 import { useLazyGetMyPlanQuery, useSaveMyPlanMutation } from '@/store/api/editorApi';
+import { createTaskQueue } from '@/utils/async/createTaskQueue';
 import { listUnsavableFields } from '@/utils/editor/planFields';
 import type { PlanForm } from '@/utils/editor/planForm';
 import { toDraftDto } from '@/utils/editor/planValues';
 import { getErrorCode } from '@/utils/errors/apiError';
 
 import type { LocalDraftActions } from './useLocalDraft';
-import { useTaskQueue } from './useTaskQueue';
 
 /** `overwrite`: the save replaces a newer version. `withdraw`: it withdraws a pending revision. */
 export type SaveConflict = 'overwrite' | 'withdraw';
@@ -26,7 +27,7 @@ export function useServerDraft(
 ): SendDraft {
   const [getMyPlan] = useLazyGetMyPlanQuery();
   const [saveMyPlan] = useSaveMyPlanMutation();
-  const enqueueTask = useTaskQueue();
+  const [enqueueTask] = useState(createTaskQueue);
 
   async function fetchServerPlan(): Promise<MyPlanDto | undefined> {
     const { data, error } = await getMyPlan({ id: planId });

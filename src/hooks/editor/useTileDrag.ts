@@ -1,4 +1,3 @@
-import * as Haptics from 'expo-haptics';
 import type { ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
@@ -9,6 +8,8 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { playLightHaptic } from '@/services/haptics';
+
 const LONG_PRESS_MS = 300;
 const DRAGGED_SCALE = 1.08;
 
@@ -17,10 +18,6 @@ interface TileDrag {
   animatedStyle: AnimatedStyle<ViewStyle>;
   /** Returns true from the start of a drag until the drop animation ends. */
   isDragging: () => boolean;
-}
-
-function playDragHaptic(): void {
-  void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
 }
 
 /** Drags a grid tile after a long press. `cellSize` is the tile's size plus the grid's gap. */
@@ -36,7 +33,7 @@ export function useTileDrag(
     .activateAfterLongPress(LONG_PRESS_MS)
     .onStart(() => {
       scale.set(withTiming(DRAGGED_SCALE));
-      scheduleOnRN(playDragHaptic);
+      scheduleOnRN(playLightHaptic);
     })
     .onUpdate(({ translationX, translationY }) => {
       offsetX.set(translationX);

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { PendingRevisionDto, ReviewQueueDto } from '@/store/api/api.generated';
 
-export interface OpenedRevision {
+interface OpenedRevision {
   /** Kept after it leaves the queue. Undefined if it has not been found there. */
   revision: PendingRevisionDto | undefined;
   isPending: boolean;

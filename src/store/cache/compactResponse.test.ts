@@ -13,6 +13,7 @@ import {
   createPlanDetail,
   createVenueDetail,
 } from '@test/factories/plan';
+import { createSavedPlanList } from '@test/factories/savedPlan';
 
 import { PARTITIONS } from './cachePolicy';
 
@@ -27,23 +28,15 @@ function createLongPlan(startsInHours: number): PlanDetailDto {
   });
 }
 
-function createSavedPlanList(plans: PlanDetailDto[]): SavedPlanListDto {
-  const collectionId = randomUUID();
-  const items = plans.map(({ id, occurrence }) => ({
-    collectionId,
-    planId: id,
-    occurrenceId: occurrence?.id ?? null,
-    reminderId: occurrence && `reminder-${occurrence.id}`,
-    savedAt: NOW.toISOString(),
-  }));
-  return { items, plans };
+function savePlans(plans: PlanDetailDto[]): SavedPlanListDto {
+  return createSavedPlanList(...plans.map((plan) => ({ plan, collectionId: randomUUID() })));
 }
 
 describe('compactSavedPlans', () => {
   const { maxBytes } = PARTITIONS.savedPlans;
 
   it('keeps a list that fits unchanged', () => {
-    const list = createSavedPlanList([createLongPlan(1)]);
+    const list = savePlans([createLongPlan(1)]);
 
     expect(compactSavedPlans(list, maxBytes, NOW)).toEqual(list);
   });
@@ -53,7 +46,7 @@ describe('compactSavedPlans', () => {
       createLongPlan(index),
     );
 
-    const list = compactSavedPlans(createSavedPlanList(plans), maxBytes, NOW);
+    const list = compactSavedPlans(savePlans(plans), maxBytes, NOW);
 
     expect(list.items).toHaveLength(LIMITS.savedPlansPerUser);
     expect(getJsonByteCount(list)).toBeLessThanOrEqual(maxBytes);
@@ -63,7 +56,7 @@ describe('compactSavedPlans', () => {
     const soonestPlan = createLongPlan(1);
     const plans = [createLongPlan(-5), createLongPlan(48), soonestPlan];
 
-    const list = compactSavedPlans(createSavedPlanList(plans), 20_000, NOW);
+    const list = compactSavedPlans(savePlans(plans), 20_000, NOW);
 
     expect(list.plans.filter((plan) => plan.body !== '')).toEqual([soonestPlan]);
   });
@@ -75,11 +68,7 @@ describe('compactSavedPlans', () => {
       createLongPlan(1),
     ];
 
-    const list = compactSavedPlans(
-      createSavedPlanList([pastPlan, venue, upcomingPlan]),
-      3_500,
-      NOW,
-    );
+    const list = compactSavedPlans(savePlans([pastPlan, venue, upcomingPlan]), 3_500, NOW);
 
     expect(list.items.map((item) => item.planId)).toEqual([venue.id, upcomingPlan.id]);
   });

@@ -1,4 +1,4 @@
-export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** The returned function runs its tasks one at a time. A rejected task does not stop later ones. */
 export function createTaskQueue(): EnqueueTask {

@@ -1,4 +1,5 @@
 import { createOccurrence, createPlanDetail, createVenueDetail } from '@test/factories/plan';
+import { createSavedPlanList } from '@test/factories/savedPlan';
 import { PHONE_TIME_ZONES, setUpPhoneTimeZone } from '@test/support/phoneTimeZone';
 import * as fc from 'fast-check';
 
@@ -17,14 +18,12 @@ function createEntries(
   occurrenceIndexes: (number | null)[],
   now = NOW,
 ): SavedEntry[] {
-  const items = occurrenceIndexes.map((occurrenceIndex, index) => ({
+  const saves = occurrenceIndexes.map((occurrenceIndex, index) => ({
     collectionId: `collection-${index}`,
-    planId: plan.id,
+    plan,
     occurrenceId: occurrenceIndex === null ? null : (plan.occurrences[occurrenceIndex]?.id ?? null),
-    reminderId: null,
-    savedAt: now.toISOString(),
   }));
-  return getSavedEntries({ items, plans: [plan] }, now);
+  return getSavedEntries(createSavedPlanList(...saves), now);
 }
 
 function listDottedDays(entries: SavedEntry[], month: string): number[] {

@@ -3,15 +3,15 @@ import { i18n } from '@/i18n/i18n';
 import type { OpeningHoursDto, TimeRangeDto } from '@/store/api/api.generated';
 import { WEEKDAYS_FROM_MONDAY } from '@/utils/dates/madridTime';
 import { FieldRule } from '@/utils/forms/fieldRules';
+import { ALL_DAY_RANGE, getWeekdayRanges, isAllDayRange } from '@/utils/hours/weeklyHours';
 
 export const DAY_MODES = ['ranges', 'allDay', 'closed'] as const;
-export type DayMode = (typeof DAY_MODES)[number];
+type DayMode = (typeof DAY_MODES)[number];
 
 export const MAX_RANGES_PER_DAY = Math.floor(
   LIMITS.openingHoursPerPlan / WEEKDAYS_FROM_MONDAY.length,
 );
 
-const ALL_DAY_RANGE = { opens: '00:00', closes: '00:00' };
 /** The usual shifts, in order. */
 const SUGGESTED_RANGES = [
   { opens: '10:00', closes: '14:00' },
@@ -58,12 +58,11 @@ export function createDayHoursValues(
   openingHours: OpeningHoursDto[],
   weekday: number,
 ): DayHoursForm {
-  const ranges = openingHours
-    .filter((row) => row.weekday === weekday)
-    .map(({ opens, closes }) => ({ opens, closes }));
-  const isAllDay = ranges.some(
-    ({ opens, closes }) => opens === ALL_DAY_RANGE.opens && closes === ALL_DAY_RANGE.closes,
-  );
+  const ranges = getWeekdayRanges(openingHours, weekday).map(({ opens, closes }) => ({
+    opens,
+    closes,
+  }));
+  const isAllDay = ranges.some(isAllDayRange);
   return {
     mode: isAllDay ? 'allDay' : 'ranges',
     ranges: isAllDay || ranges.length === 0 ? [suggestNextRange([])] : sortRanges(ranges),
@@ -80,6 +79,6 @@ export function applyDayHours(
   return WEEKDAYS_FROM_MONDAY.flatMap((weekday) =>
     weekdays.includes(weekday)
       ? dayRanges.map((range) => ({ weekday, ...range }))
-      : openingHours.filter((row) => row.weekday === weekday),
+      : getWeekdayRanges(openingHours, weekday),
   );
 }

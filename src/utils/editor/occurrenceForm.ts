@@ -6,6 +6,7 @@ import { formatDay } from '@/utils/dates/formatDates';
 import {
   addDays,
   createMadridMoment,
+  DAYS_PER_WEEK,
   getDayDifference,
   getMadridDay,
   getMadridInstant,
@@ -17,8 +18,6 @@ import { formatFieldError } from '@/utils/errors/errorMessages';
 import { FieldRule } from '@/utils/forms/fieldRules';
 
 import { hasEnded, mergeOccurrences } from './draftOccurrences';
-
-export const DAYS_PER_WEEK = 7;
 
 /** One occurrence or a weekly series. Days and times are Madrid wall-clock values. */
 export class OccurrenceForm {

@@ -1,4 +1,4 @@
-export type ParsedPrice =
+type ParsedPrice =
   | { status: 'valid'; amount: number }
   /** The only separator is followed by three digits, so it may group thousands or start decimals. */
   | { status: 'ambiguous'; groupedAmount: number; decimalAmount: number }

@@ -19,7 +19,7 @@ import { hasEnded } from './draftOccurrences';
 import { getPriceMaxError, getPriceMinError, type PriceType } from './priceRules';
 
 export const SCHEDULE_TYPES = ['occurrences', 'openingHours'] as const;
-export type ScheduleType = (typeof SCHEDULE_TYPES)[number];
+type ScheduleType = (typeof SCHEDULE_TYPES)[number];
 
 export interface DraftPhoto {
   id: string;

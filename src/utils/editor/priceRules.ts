@@ -11,7 +11,7 @@ export const PRICE_TYPES = ['free', 'single', 'range'] as const;
 export type PriceType = (typeof PRICE_TYPES)[number];
 
 /** The amounts as typed. Those that `priceType` does not use are kept but ignored. */
-export interface PriceValues {
+interface PriceValues {
   priceType: PriceType;
   priceMin: string;
   priceMax: string;

@@ -1,8 +1,8 @@
 import { i18n } from '@/i18n/i18n';
 import type { Language } from '@/i18n/language';
-import type { OpeningHoursDto, TimeRangeDto } from '@/store/api/api.generated';
+import type { DayHoursDto, OpeningHoursDto, TimeRangeDto } from '@/store/api/api.generated';
 import { formatWeekday } from '@/utils/dates/formatDates';
-import { getWeekday, WEEKDAYS_FROM_MONDAY } from '@/utils/dates/madridTime';
+import { addDays, DAYS_PER_WEEK, getWeekday, WEEKDAYS_FROM_MONDAY } from '@/utils/dates/madridTime';
 
 export const ALL_DAY_RANGE: TimeRangeDto = { opens: '00:00', closes: '00:00' };
 
@@ -22,6 +22,18 @@ export function getWeekdayRanges(
 /** Returns the rows that start on day. */
 export function getDayRanges(openingHours: OpeningHoursDto[], day: string): OpeningHoursDto[] {
   return getWeekdayRanges(openingHours, getWeekday(day));
+}
+
+/** Returns the hours of the first day from firstDay on that has any, or null without hours. */
+export function getNextDayHours(
+  openingHours: OpeningHoursDto[],
+  firstDay: string,
+): DayHoursDto | null {
+  const weekHours = Array.from({ length: DAYS_PER_WEEK }, (_, index) => {
+    const day = addDays(firstDay, index);
+    return { day, ranges: getDayRanges(openingHours, day) };
+  });
+  return weekHours.find(({ ranges }) => ranges.length > 0) ?? null;
 }
 
 export function isAllDayRange({ opens, closes }: TimeRangeDto): boolean {

@@ -4,7 +4,7 @@ import type { MyPlanDto } from '@/store/api/api.generated';
 import { formatDateTime } from '@/utils/dates/formatDates';
 import { getMadridDay } from '@/utils/dates/madridTime';
 import { hasEnded } from '@/utils/editor/draftOccurrences';
-import { getDayRanges } from '@/utils/hours/weeklyHours';
+import { getNextDayHours } from '@/utils/hours/weeklyHours';
 import { formatScheduleLabel } from '@/utils/plans/formatScheduleLabel';
 import { formatPriceLabel } from '@/utils/price/formatPriceLabel';
 
@@ -28,9 +28,7 @@ function formatSchedule(
     .map(({ startsAt }) => Date.parse(startsAt));
   if (nextStarts.length > 0) return formatDateTime(Math.min(...nextStarts), now, language);
 
-  const day = getMadridDay(now);
-  const dayHours =
-    openingHours.length > 0 ? { day, ranges: getDayRanges(openingHours, day) } : null;
+  const dayHours = getNextDayHours(openingHours, getMadridDay(now));
   return formatScheduleLabel({ occurrence: null, openStatus: null, dayHours }, now, language);
 }
 

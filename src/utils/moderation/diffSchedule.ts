@@ -3,7 +3,7 @@ import type { Language } from '@/i18n/language';
 import type { OccurrenceDetailDto, OpeningHoursDto } from '@/store/api/api.generated';
 import { formatRelativeDay, formatTimeRange, formatWeekday } from '@/utils/dates/formatDates';
 import { WEEKDAYS_FROM_MONDAY } from '@/utils/dates/madridTime';
-import { formatHourRanges } from '@/utils/hours/weeklyHours';
+import { formatHourRanges, getWeekdayRanges } from '@/utils/hours/weeklyHours';
 import { formatOccurrenceSpan } from '@/utils/plans/formatOccurrenceSpan';
 import { isMultiDayOccurrence } from '@/utils/plans/occurrences';
 
@@ -85,9 +85,9 @@ export function diffOpeningHours(
   function formatRows(openingHours: OpeningHoursDto[], weekday: number): string | null {
     if (openingHours.length === 0) return null;
     // Rows are formatted one by one, because the label of an all-day row would hide the others.
-    const rowLabels = openingHours
-      .filter((row) => row.weekday === weekday)
-      .map((row) => formatHourRanges([row], language));
+    const rowLabels = getWeekdayRanges(openingHours, weekday).map((row) =>
+      formatHourRanges([row], language),
+    );
     return rowLabels.join(', ') || t('plan.hours.closed');
   }
 

@@ -10,12 +10,10 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { LIMITS } from '@/constants/contract.generated';
 import type { PhotoUploads } from '@/hooks/editor/usePhotoUploads';
 import { usePlanField } from '@/hooks/editor/usePlanField';
-import { LANGUAGE_NAMES, LANGUAGES } from '@/i18n/language';
+import { LANGUAGE_OPTIONS } from '@/i18n/language';
 import { spacing } from '@/theme';
 
 import { PhotosField } from './PhotosField';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function BasicsStep({ photoUploads }: { photoUploads: PhotoUploads }): ReactElement {
   const { t } = useTranslation();

@@ -10,10 +10,9 @@ import { useSheetForm } from '@/hooks/editor/useSheetForm';
 import { useToday } from '@/hooks/time/useNow';
 import type { OccurrenceInputDto } from '@/store/api/api.generated';
 import { spacing } from '@/theme';
-import { addDays } from '@/utils/dates/madridTime';
+import { addDays, DAYS_PER_WEEK } from '@/utils/dates/madridTime';
 import {
   buildOccurrences,
-  DAYS_PER_WEEK,
   getEndDayOffset,
   getLatestDay,
   OccurrenceForm,

@@ -16,6 +16,7 @@ import {
   createDayHoursValues,
   type DayHoursForm,
 } from '@/utils/editor/dayHoursForm';
+import { getWeekdayRanges } from '@/utils/hours/weeklyHours';
 
 import { DayHoursEditor } from './DayHoursEditor';
 import { WeekdayRow } from './WeekdayRow';
@@ -42,7 +43,7 @@ export function OpeningHoursField(): ReactElement {
           <WeekdayRow
             key={weekday}
             weekday={weekday}
-            ranges={openingHours.filter((row) => row.weekday === weekday)}
+            ranges={getWeekdayRanges(openingHours, weekday)}
             hasDivider={index > 0}
             onPress={() => setEditedWeekday(weekday)}
           />

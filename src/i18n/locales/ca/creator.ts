@@ -9,7 +9,6 @@ export const creator: Translations['creator'] = {
   manage: 'Gestiona',
   new: 'Nou',
   newPlan: 'Nou pla',
-  browsePlans: 'Explora plans',
   unavailable: {
     title: 'Esta pàgina ja no existix',
     message: "Qui la va crear ja no està en Eixim, però hi ha més gent d'ací amb plans per a tu.",

@@ -7,7 +7,6 @@ export const creator = {
   manage: 'Manage',
   new: 'New',
   newPlan: 'New plan',
-  browsePlans: 'Browse plans',
   unavailable: {
     title: 'This page is gone',
     message: 'Its creator is no longer on Eixim, but other locals have plans for you.',

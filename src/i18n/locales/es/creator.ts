@@ -9,7 +9,6 @@ export const creator: Translations['creator'] = {
   manage: 'Gestionar',
   new: 'Nuevo',
   newPlan: 'Nuevo plan',
-  browsePlans: 'Explorar planes',
   unavailable: {
     title: 'Esta página ya no existe',
     message: 'Quien la creó ya no está en Eixim, pero hay más gente de aquí con planes para ti.',
