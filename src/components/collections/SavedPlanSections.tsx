@@ -10,12 +10,14 @@ import { serializeSavedPlanKey } from '@/utils/collections/savedPlanList';
 
 interface SavedPlanSectionsProps<Entry extends SavedEntry> {
   sections: { key: string; title: string; subtitle?: string; data: Entry[] }[];
+  header?: ReactElement;
   renderEntry: (entry: Entry) => ReactElement;
   onRefresh: () => Promise<unknown>;
 }
 
 export function SavedPlanSections<Entry extends SavedEntry>({
   sections,
+  header,
   renderEntry,
   onRefresh,
 }: SavedPlanSectionsProps<Entry>): ReactElement {
@@ -35,6 +37,7 @@ export function SavedPlanSections<Entry extends SavedEntry>({
           </Text>
         </Text>
       )}
+      ListHeaderComponent={header}
       stickySectionHeadersEnabled={false}
       refreshControl={<RefreshControl {...refreshControlProps} />}
       contentContainerStyle={contentStyle}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ActionRow } from '@/components/ui/ActionRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -17,7 +18,7 @@ export function FollowedCreatorRow({ creator }: { creator: CreatorDto }): ReactE
   const isNarrowWindow = useIsNarrowWindow();
 
   return (
-    <View style={styles.row}>
+    <ActionRow action={<FollowButton creator={creator} />}>
       <Touchable
         role="link"
         onPress={() => navigation.navigate('Creator', { creatorId: creator.id })}
@@ -31,13 +32,11 @@ export function FollowedCreatorRow({ creator }: { creator: CreatorDto }): ReactE
           <CreatorCounts creator={creator} hasFollowerCount={!isNarrowWindow} />
         </View>
       </Touchable>
-      <FollowButton creator={creator} />
-    </View>
+    </ActionRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { ActionRow } from '@/components/ui/ActionRow';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { type LabeledAction, TextButton } from '@/components/ui/TextButton';
@@ -32,17 +33,18 @@ export function Banner({
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} size={18} color={foreground} />
-      <View accessible aria-live={ariaLive} style={styles.texts}>
-        {title ? (
-          <Text variant="control" weight="bold" color={foreground}>
-            {title}
+      <ActionRow action={action && <TextButton {...action} color="text" />} style={styles.content}>
+        <View accessible aria-live={ariaLive} style={styles.texts}>
+          {title ? (
+            <Text variant="control" weight="bold" color={foreground}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="label" color={foreground}>
+            {message}
           </Text>
-        ) : null}
-        <Text variant="label" color={foreground}>
-          {message}
-        </Text>
-      </View>
-      {action && <TextButton {...action} color="text" style={styles.action} />}
+        </View>
+      </ActionRow>
     </View>
   );
 }
@@ -55,6 +57,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.input,
   },
-  texts: { flex: 1, gap: spacing.xxs, paddingVertical: 11 },
-  action: { maxWidth: '40%' },
+  content: { flex: 1 },
+  texts: { gap: spacing.xxs, paddingVertical: 11 },
 });

@@ -80,7 +80,7 @@ export function PriceSlider({ price, onChange }: PriceSliderProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  labels: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.sm },
+  labels: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.sm },
   boundLabel: { minWidth: 40 },
   valueLabel: { flex: 1 },
   slider: { height: sizes.touchTarget },

@@ -9,6 +9,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useTitleLineCount } from '@/hooks/plan/useTitleLineCount';
 import { useNow } from '@/hooks/time/useNow';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { PlanStatus } from '@/store/api/api.generated';
@@ -31,6 +32,7 @@ export function ManagedPlanCard({ plan }: { plan: ManagedPlan }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { title, status, detail, price } = formatManagedPlan(plan, useNow(), useLanguage());
+  const titleLineCount = useTitleLineCount();
   const { rejectReason, archiveReason } = plan.serverPlan ?? {};
   const scheduleColor = plan.serverPlan?.isLive ? 'primary' : 'textSecondary';
   const detailColor = plan.hasLocalChanges ? 'caution' : scheduleColor;
@@ -58,7 +60,7 @@ export function ManagedPlanCard({ plan }: { plan: ManagedPlan }): ReactElement {
           <Text
             variant="bodyStrong"
             color={plan.title ? 'text' : 'textSecondary'}
-            numberOfLines={2}
+            numberOfLines={titleLineCount}
           >
             {title}
           </Text>

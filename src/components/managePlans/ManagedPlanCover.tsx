@@ -4,12 +4,19 @@ import { StyleSheet } from 'react-native';
 import { PlanPhoto } from '@/components/plan/PlanPhoto';
 import { IconTile } from '@/components/ui/IconTile';
 import { useRowPhotoSize } from '@/hooks/plan/usePhotoSizes';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { radii } from '@/theme';
 import type { ManagedPlan } from '@/utils/managePlans/managedPlans';
 
 export function ManagedPlanCover({ coverPhoto, category, status }: ManagedPlan): ReactElement {
   const size = useRowPhotoSize();
-  const style = [styles.cover, { minHeight: size.height }, status === 'archived' && styles.dimmed];
+  const isLargeText = useIsLargeText();
+  const style = [
+    styles.cover,
+    !isLargeText && styles.stretched,
+    { minHeight: size.height },
+    status === 'archived' && styles.dimmed,
+  ];
 
   if (!coverPhoto && !category) {
     return <IconTile icon="image-outline" tone="neutral" size={size.width} style={style} />;
@@ -19,6 +26,7 @@ export function ManagedPlanCover({ coverPhoto, category, status }: ManagedPlan):
 }
 
 const styles = StyleSheet.create({
-  cover: { height: 'auto', borderRadius: radii.input },
+  cover: { borderRadius: radii.input },
+  stretched: { height: 'auto' },
   dimmed: { opacity: 0.5 },
 });

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useOpenPlan } from '@/hooks/plan/useOpenPlan';
 import { usePlanLabels } from '@/hooks/plan/usePlanLabels';
 import { useCardPhotoSize } from '@/hooks/plan/usePhotoSizes';
+import { useTitleLineCount } from '@/hooks/plan/useTitleLineCount';
 import type { PlanSummaryDto } from '@/store/api/api.generated';
 import { radii, spacing, useStyles, type Theme } from '@/theme';
 
@@ -29,6 +30,7 @@ export const PlanCard = memo(function PlanCard({
   const styles = useStyles(createStyles);
   const photoSize = useCardPhotoSize();
   const labels = usePlanLabels(plan);
+  const titleLineCount = useTitleLineCount();
   const openPlan = useOpenPlan();
 
   return (
@@ -49,17 +51,17 @@ export const PlanCard = memo(function PlanCard({
           </View>
         </View>
         <View style={styles.content}>
-          <View style={styles.line}>
+          <View style={[styles.line, styles.scheduleLine]}>
             <Text
               variant="label"
               color={labels.hasEnded ? 'textSecondary' : 'primary'}
-              style={styles.flexibleText}
+              style={styles.schedule}
             >
               {labels.schedule}
             </Text>
             <CategoryLabel category={plan.category} />
           </View>
-          <Text variant="heading" language={plan.language} numberOfLines={2}>
+          <Text variant="heading" language={plan.language} numberOfLines={titleLineCount}>
             {plan.title}
           </Text>
           <View style={[styles.line, styles.byline]}>
@@ -101,7 +103,9 @@ const createStyles = ({ colors, shadows }: Theme) =>
       backgroundColor: colors.surface,
     },
     content: { gap: spacing.xs, padding: 14, paddingTop: spacing.md },
-    line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+    scheduleLine: { flexWrap: 'wrap', justifyContent: 'space-between' },
+    schedule: { flexShrink: 1 },
     byline: { marginTop: spacing.xxs },
     flexibleText: { flex: 1 },
   });

@@ -7,6 +7,8 @@ import { Text } from '@/components/ui/Text';
 import { useOpenPlan } from '@/hooks/plan/useOpenPlan';
 import { useRowPhotoSize } from '@/hooks/plan/usePhotoSizes';
 import { usePlanLabels } from '@/hooks/plan/usePlanLabels';
+import { useTitleLineCount } from '@/hooks/plan/useTitleLineCount';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import type { OccurrenceDto, PlanSummaryDto } from '@/store/api/api.generated';
 import { radii, spacing } from '@/theme';
 
@@ -45,6 +47,8 @@ export const PlanRow = memo(function PlanRow({
   const plan = occurrence === undefined ? basePlan : { ...basePlan, occurrence };
   const labels = usePlanLabels(plan, scheduleLabel);
   const photoSize = useRowPhotoSize();
+  const titleLineCount = useTitleLineCount();
+  const isLargeText = useIsLargeText();
   const openPlan = useOpenPlan();
   const hasAction = action !== null;
 
@@ -59,7 +63,7 @@ export const PlanRow = memo(function PlanRow({
             photo={plan.coverPhoto}
             category={plan.category}
             {...photoSize}
-            style={[styles.photo, { minHeight: photoSize.height }]}
+            style={[styles.photo, !isLargeText && { height: 'auto', minHeight: photoSize.height }]}
           />
           <View style={styles.content}>
             <View style={[styles.scheduleLine, hasAction && styles.actionClearance]}>
@@ -72,7 +76,7 @@ export const PlanRow = memo(function PlanRow({
               </Text>
               {trailing}
             </View>
-            <Text variant="bodyStrong" language={plan.language} numberOfLines={2}>
+            <Text variant="bodyStrong" language={plan.language} numberOfLines={titleLineCount}>
               {plan.title}
             </Text>
             <View style={styles.footer}>
@@ -103,7 +107,7 @@ export const PlanRow = memo(function PlanRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, padding: 10, paddingRight: 14 },
-  photo: { height: 'auto', borderRadius: radii.input },
+  photo: { borderRadius: radii.input },
   content: { flex: 1, justifyContent: 'space-between', gap: 3 },
   scheduleLine: {
     flexDirection: 'row',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ActionRow } from '@/components/ui/ActionRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
@@ -13,10 +14,8 @@ export function BlockedAuthorRow({ author }: { author: AuthorDto }): ReactElemen
   const { unblockAuthor, isUnblocking } = useBlockActions(author);
 
   return (
-    <ListRow
-      leading={<Avatar name={author.displayName} size={48} />}
-      title={author.displayName}
-      trailing={
+    <ActionRow
+      action={
         <Button
           size="small"
           variant="secondary"
@@ -26,8 +25,13 @@ export function BlockedAuthorRow({ author }: { author: AuthorDto }): ReactElemen
           onPress={unblockAuthor}
         />
       }
-      style={styles.row}
-    />
+    >
+      <ListRow
+        leading={<Avatar name={author.displayName} size={48} />}
+        title={author.displayName}
+        style={styles.row}
+      />
+    </ActionRow>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { type IconName, sizes, spacing, type Tone } from '@/theme';
 
 import { Icon } from './Icon';
@@ -39,6 +40,17 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactElement {
   const isChevronVisible = hasChevron ?? (onPress !== undefined && trailing === undefined);
+  const isLargeText = useIsLargeText();
+  const valueText = value ? (
+    <Text
+      variant="control"
+      weight="medium"
+      color="textSecondary"
+      style={!isLargeText && styles.trailingValue}
+    >
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
@@ -51,18 +63,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && valueText}
       </View>
-      {value ? (
-        <Text
-          variant="control"
-          weight="medium"
-          color="textSecondary"
-          align="right"
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      ) : null}
+      {!isLargeText && valueText}
       {trailing}
       {isChevronVisible && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
@@ -86,5 +89,5 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   texts: { flex: 1 },
-  value: { maxWidth: '40%' },
+  trailingValue: { maxWidth: '40%', textAlign: 'right' },
 });

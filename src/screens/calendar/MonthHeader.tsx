@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { LargeHeader } from '@/components/ui/LargeHeader';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrowWindow } from '@/hooks/ui/useIsNarrowWindow';
 import { useLanguage } from '@/i18n/useLanguage';
 import { getFirstDay } from '@/utils/calendar/monthGrid';
 import { formatDay } from '@/utils/dates/formatDates';
@@ -14,13 +14,10 @@ interface MonthHeaderProps {
   onShiftMonth: (monthCount: number) => void;
 }
 
-/** The narrowest window that fits "Septiembre 2027" at display size beside the buttons. */
-const MIN_DISPLAY_TITLE_WIDTH = 375;
-
 export function MonthHeader({ month, onShiftMonth }: MonthHeaderProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isCompact = useWindowDimensions().width < MIN_DISPLAY_TITLE_WIDTH;
+  const isCompact = useIsNarrowWindow();
   const firstDay = getFirstDay(month);
 
   return (

@@ -52,11 +52,13 @@ export function UpcomingScreen(): ReactElement {
 
   return (
     <Screen header={header}>
-      <View style={styles.banners}>
-        <OfflineBanner />
-        <ReminderRestrictionBanner />
-      </View>
       <SavedPlanSections
+        header={
+          <View style={styles.banners}>
+            <OfflineBanner />
+            <ReminderRestrictionBanner />
+          </View>
+        }
         sections={days.map((day) => ({
           key: day.day,
           data: day.entries,
@@ -84,5 +86,5 @@ function UpcomingRow({ entry }: { entry: DatedEntry }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  banners: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+  banners: { gap: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PostcardIllustration } from '@/components/account/PostcardIllustration';
 import { CreatorsOnlyState } from '@/components/creator/CreatorsOnlyState';
 import { StateView } from '@/components/feedback/StateView';
 import { Screen } from '@/components/ui/Screen';
@@ -37,7 +38,7 @@ export function EditorScreen({ navigation, route }: RootScreenProps<'Editor'>): 
         <CreatorsOnlyState message={t('managePlans.creatorsOnly')} />
       ) : (
         <StateView
-          icon="create-outline"
+          illustration={<PostcardIllustration badgeIcon="create" />}
           title={t('editor.access.signInTitle')}
           message={t('editor.access.signInMessage')}
           action={{ label: t('account.signIn'), onPress: () => requireAccount('profile') }}

@@ -74,5 +74,5 @@ export function ReviewQueueScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tabs: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
+  tabs: { marginHorizontal: spacing.screen, marginTop: spacing.xs, marginBottom: spacing.sm },
 });

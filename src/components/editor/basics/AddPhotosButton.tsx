@@ -51,12 +51,18 @@ const createStyles = ({ colors }: Theme) =>
     button: {
       alignItems: 'center',
       justifyContent: 'center',
+      paddingVertical: spacing.sm,
       borderWidth: 1,
       borderStyle: 'dashed',
       borderColor: colors.controlBorder,
       borderRadius: radii.input,
       backgroundColor: colors.surface,
     },
-    fullRow: { flex: 1, padding: spacing.lg, borderRadius: radii.card },
+    fullRow: {
+      flex: 1,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.lg,
+      borderRadius: radii.card,
+    },
     icon: { height: ICON_SIZE, justifyContent: 'center', marginBottom: 6 },
   });

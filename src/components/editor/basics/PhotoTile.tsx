@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { hasUploadFailed, type PhotoUpload } from '@/hooks/editor/usePhotoUploads';
 import { useTileDrag } from '@/hooks/editor/useTileDrag';
 import { useServices } from '@/services/ServicesContext';
-import { radii, spacing, useStyles, type Theme } from '@/theme';
+import { maxFontScales, radii, spacing, useStyles, type Theme } from '@/theme';
 import type { DraftPhoto } from '@/utils/editor/planForm';
 import { selectPhotoUrl } from '@/utils/photos/selectPhotoUrl';
 
@@ -77,14 +77,25 @@ export function PhotoTile({
           {hasFailed && (
             <View style={styles.overlay}>
               <Icon name="alert-circle" size={24} color="onPhotoOverlay" />
-              <Text variant="caption" weight="semiBold" color="onPhotoOverlay" align="center">
+              <Text
+                variant="caption"
+                weight="semiBold"
+                color="onPhotoOverlay"
+                align="center"
+                maxFontSizeMultiplier={maxFontScales.title}
+              >
                 {t('editor.photos.notUploaded')}
               </Text>
             </View>
           )}
           {index === 0 && photo && (
             <View style={styles.coverLabel}>
-              <Text variant="caption" weight="bold" color="onPhotoOverlay">
+              <Text
+                variant="caption"
+                weight="bold"
+                color="onPhotoOverlay"
+                maxFontSizeMultiplier={maxFontScales.title}
+              >
                 {t('editor.photos.cover')}
               </Text>
             </View>

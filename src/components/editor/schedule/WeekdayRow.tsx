@@ -5,6 +5,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { TimeRangeDto } from '@/store/api/api.generated';
 import { sizes, spacing, useStyles, type Theme } from '@/theme';
@@ -26,6 +27,7 @@ export function WeekdayRow({
 }: WeekdayRowProps): ReactElement {
   const styles = useStyles(createStyles);
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const weekdayLabel = formatWeekday(weekday, 'weekday', language);
   const hoursLabel = formatHourRanges(ranges, language);
 
@@ -33,9 +35,11 @@ export function WeekdayRow({
     <Touchable
       aria-label={`${weekdayLabel}, ${hoursLabel}`}
       onPress={onPress}
-      style={[styles.row, hasDivider && styles.divider]}
+      style={[styles.row, isLargeText && styles.wrapped, hasDivider && styles.divider]}
     >
-      <Text variant="bodyStrong">{weekdayLabel}</Text>
+      <Text variant="bodyStrong" style={isLargeText && styles.fullWidth}>
+        {weekdayLabel}
+      </Text>
       <View style={styles.ranges}>
         {ranges.map((range) => (
           <Badge key={range.opens} tone="primary" label={formatHourRanges([range], language)} />
@@ -61,6 +65,8 @@ const createStyles = ({ colors }: Theme) =>
       marginHorizontal: spacing.lg,
       paddingVertical: spacing.sm,
     },
+    wrapped: { flexWrap: 'wrap' },
+    fullWidth: { width: '100%' },
     divider: { borderTopWidth: 1, borderTopColor: colors.border },
     ranges: {
       flex: 1,

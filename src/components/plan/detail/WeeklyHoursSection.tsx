@@ -6,6 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { useNow } from '@/hooks/time/useNow';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { PlanDetailDto } from '@/store/api/api.generated';
 import { spacing } from '@/theme';
@@ -24,6 +25,7 @@ export function WeeklyHoursSection({ plan }: { plan: PlanDetailDto }): ReactElem
   const { t } = useTranslation();
   const language = useLanguage();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const openStatus = getCurrentOpenStatus(plan.openStatus, now);
   const currentWeekday = getWeekday(getMadridDay(now));
 
@@ -45,11 +47,11 @@ export function WeeklyHoursSection({ plan }: { plan: PlanDetailDto }): ReactElem
         const isToday = row.weekdays.includes(currentWeekday);
         const textProps = isToday ? TODAY_TEXT_PROPS : OTHER_DAY_TEXT_PROPS;
         return (
-          <View key={row.weekdaysLabel} accessible style={styles.row}>
-            <Text {...textProps} style={styles.weekdays}>
+          <View key={row.weekdaysLabel} accessible style={!isLargeText && styles.row}>
+            <Text {...textProps} style={!isLargeText && styles.weekdays}>
               {row.weekdaysLabel}
             </Text>
-            <View style={styles.ranges}>
+            <View style={[styles.ranges, !isLargeText && styles.trailingRanges]}>
               {row.hoursLabel.split(/(?<=,) /).map((rangeLabel, index) => (
                 <Text key={index} {...textProps}>
                   {rangeLabel}
@@ -69,11 +71,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   weekdays: { maxWidth: '60%' },
   // Each range is its own item, so that a line breaks between ranges and never at a dash.
-  ranges: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: spacing.xs,
-  },
+  ranges: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  trailingRanges: { flex: 1, justifyContent: 'flex-end' },
 });
