@@ -17,8 +17,7 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'WRITE_EXTERNAL_STORAGE',
 ];
 
-function readSetting(name: string, developmentDefault: string): string {
-  const value = process.env[name];
+function readSetting(name: string, value: string | undefined, developmentDefault: string): string {
   if (value) return value;
   if (process.env.NODE_ENV === 'production') {
     throw new Error(
@@ -65,8 +64,8 @@ const config: ExpoConfig = {
   },
   experiments: { reactCompiler: true },
   extra: {
-    apiUrl: readSetting('API_URL', 'http://localhost:3000'),
-    supportEmail: readSetting('SUPPORT_EMAIL', 'support@example.com'),
+    apiUrl: readSetting('API_URL', process.env.API_URL, 'http://localhost:3000'),
+    supportEmail: readSetting('SUPPORT_EMAIL', process.env.SUPPORT_EMAIL, 'support@example.com'),
   },
   plugins: [
     '@react-native-community/datetimepicker',

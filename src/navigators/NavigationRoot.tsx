@@ -1,7 +1,8 @@
 import {
+  createNavigationContainerRef,
   DefaultTheme,
   NavigationContainer,
-  useNavigationContainerRef,
+  type Route,
 } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import type { PropsWithChildren, ReactElement } from 'react';
@@ -11,9 +12,14 @@ import { useTheme } from '@/theme';
 
 import { createLinking } from './linking';
 
+const navigationRef = createNavigationContainerRef();
+
+function getOpenRoutes(): Route<string>[] {
+  return navigationRef.getRootState()?.routes ?? [];
+}
+
 export function NavigationRoot({ children }: PropsWithChildren): ReactElement {
   const { notificationAccess } = useServices();
-  const navigationRef = useNavigationContainerRef();
   const { colors, isDark } = useTheme();
   const navigationTheme = {
     ...DefaultTheme,
@@ -25,7 +31,7 @@ export function NavigationRoot({ children }: PropsWithChildren): ReactElement {
     <NavigationContainer
       ref={navigationRef}
       theme={navigationTheme}
-      linking={createLinking(notificationAccess, () => navigationRef.getRootState()?.routes ?? [])}
+      linking={createLinking(notificationAccess, getOpenRoutes)}
       onReady={SplashScreen.hide}
     >
       {children}

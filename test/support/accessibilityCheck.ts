@@ -7,8 +7,8 @@ interface HostNode {
   children: (HostNode | string)[] | null;
 }
 
-/** The handlers that the host views of Pressable, Text, TextInput and custom controls receive. */
-const CONTROL_HANDLERS = ['onClick', 'onPress', 'onChangeText', 'onAccessibilityAction'];
+/** The handlers that the host views of Pressable and of custom controls receive. */
+const CONTROL_HANDLERS = ['onClick', 'onAccessibilityAction'];
 
 /** Native controls, whose role the platform supplies. */
 const NATIVE_CONTROL_TYPES = ['TextInput', 'RNCSlider'];
@@ -19,6 +19,7 @@ function isHidden({ props }: HostNode): boolean {
 
 function isControl({ type, props }: HostNode): boolean {
   if (props.accessible === false) return false;
+  if (type === 'Text') return props.onPress !== undefined;
   return NATIVE_CONTROL_TYPES.includes(type) || CONTROL_HANDLERS.some((name) => props[name]);
 }
 
