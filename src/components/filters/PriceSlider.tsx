@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/i18n/useLanguage';
-import { sizes, spacing, useTheme } from '@/theme';
+import { maxFontScales, sizes, spacing, useTheme } from '@/theme';
 import { formatPriceFilter } from '@/utils/filters/activeFilters';
 import type { PlanFilters } from '@/utils/filters/planFilters';
 import { formatEuros } from '@/utils/price/formatPriceLabel';
@@ -44,7 +44,12 @@ export function PriceSlider({ price, onChange }: PriceSliderProps): ReactElement
         <Text aria-hidden variant="caption" color="textSecondary" style={styles.boundLabel}>
           {formatEuros(0, language)}
         </Text>
-        <Text variant="heading" align="center" style={styles.valueLabel}>
+        <Text
+          variant="heading"
+          align="center"
+          maxFontSizeMultiplier={maxFontScales.title}
+          style={styles.valueLabel}
+        >
           {formatPriceFilter(draggedAmount ?? price, language)}
         </Text>
         <Text

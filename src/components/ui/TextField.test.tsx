@@ -1,6 +1,6 @@
 import { createFakeServices } from '@test/support/fakeServices';
 import { renderWithProviders } from '@test/support/renderWithProviders';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
@@ -52,4 +52,15 @@ it('uses SheetTextInput only inside a sheet', async () => {
   );
 
   expect(screen.getByTestId('sheet-input')).toHaveAccessibleName('Inside');
+});
+
+it('replaces pasted line breaks with a space in a wrapping field', async () => {
+  const onChangeText = jest.fn();
+  await renderWithProviders(
+    <TextField label="Title" value="" isWrapping onChangeText={onChangeText} />,
+  );
+
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Jazz\r\nat night');
+
+  expect(onChangeText).toHaveBeenCalledWith('Jazz at night');
 });

@@ -25,6 +25,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   value: string;
   /** Shows a counter. Text past the limit is kept, so that a paste loses nothing. */
   characterLimit?: number;
+  /** Grows to show a long value on several lines. Line breaks in the input become spaces. */
+  isWrapping?: boolean;
   /** A unit after the text, such as "€". */
   suffix?: string;
   trailing?: ReactNode;
@@ -36,6 +38,7 @@ export function TextField({
   error,
   hint,
   characterLimit,
+  isWrapping,
   suffix,
   trailing,
   style,
@@ -57,6 +60,13 @@ export function TextField({
   }
 
   useImperativeHandle(ref, () => ({ focus: focusInput }));
+
+  const wrappingProps: TextInputProps = {
+    multiline: true,
+    returnKeyType: 'done',
+    submitBehavior: 'blurAndSubmit',
+    onChangeText: (text) => inputProps.onChangeText?.(text.replace(/[\r\n]+/g, ' ')),
+  };
 
   return (
     <FieldFrame error={error} hint={hint} isFocused={isFocused} style={style}>
@@ -80,7 +90,7 @@ export function TextField({
             aria-label={label}
             accessibilityHint={error ?? hint}
             // iOS moves the caret above the keyboard only in an input that grows instead of scrolling.
-            scrollEnabled={multiline ? false : undefined}
+            scrollEnabled={multiline || isWrapping ? false : undefined}
             onFocus={(event) => {
               setIsFocused(true);
               onFocus?.(event);
@@ -94,6 +104,7 @@ export function TextField({
               multiline ? styles.multilineInput : value !== '' && styles.filledInput,
             ]}
             {...inputProps}
+            {...(isWrapping && wrappingProps)}
           />
           {suffix ? <Text color="textSecondary">{suffix}</Text> : null}
         </View>

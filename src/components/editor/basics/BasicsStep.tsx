@@ -27,6 +27,7 @@ export function BasicsStep({ photoUploads }: { photoUploads: PhotoUploads }): Re
         name="title"
         placeholder={t('editor.basics.titlePlaceholder')}
         characterLimit={LIMITS.titleLength}
+        isWrapping
       />
       <View ref={categoryRef} style={styles.category}>
         <SectionHeader title={t('editor.fields.category')} />
