@@ -4,6 +4,7 @@ import { LIMITS } from '@/constants/contract.generated';
 
 import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
+import { fetchSampleQueue, serveQueue } from '../support/reviewQueue';
 
 function createEmail(): string {
   return `lucia${randomInt(100_000)}@example.com`;
@@ -17,13 +18,6 @@ async function submitEmail(app: AppDriver, email: string): Promise<void> {
 async function captureWithText(app: AppDriver, text: string, name: string): Promise<void> {
   await expect(app.page.getByText(text).last()).toBeVisible();
   await app.captureScreen(name);
-}
-
-async function scrollToText(app: AppDriver, text: string): Promise<void> {
-  await app.page
-    .getByText(text, { exact: true })
-    .last()
-    .evaluate((element) => element.scrollIntoView());
 }
 
 test('sign-in sheet', async ({ app, page }) => {
@@ -52,7 +46,7 @@ test('sign-in sheet', async ({ app, page }) => {
   await captureWithText(app, app.t('errors.codes.INVALID_SIGN_IN_CODE'), 'sign-in-code-error');
 
   await codeInput.pressSequentially(await app.api.getSignInCode(email));
-  await captureWithText(app, app.t('collections.picker.title'), 'sign-in-resumed-action');
+  await captureWithText(app, app.t('collections.picker.firstCollection'), 'sign-in-resumed-action');
 });
 
 test('profile of a visitor, and About', async ({ app, page }) => {
@@ -69,12 +63,8 @@ test('profile of a visitor, and About', async ({ app, page }) => {
 
   await app.getButton(app.t('about.title')).click();
   await captureWithText(app, app.t('about.tagline'), 'about');
-  await scrollToText(app, app.t('about.support'));
+  await app.scrollToText(app.t('about.support'));
   await app.captureScreen('about-end');
-
-  await app.getButton(app.t('common.back')).click();
-  await app.openTab('Collections');
-  await captureWithText(app, app.t('account.reasons.collections.title'), 'sign-in-invitation');
 });
 
 test('profile of a member', async ({ app, page }) => {
@@ -93,7 +83,7 @@ test('profile of a member', async ({ app, page }) => {
   await nameInput.fill('Lucía M.');
   await nameInput.press('Enter');
   await captureWithText(app, 'Lucía M.', 'profile-member');
-  await scrollToText(app, app.t('profile.deleteAccount.label'));
+  await app.scrollToText(app.t('profile.deleteAccount.label'));
   await app.captureScreen('profile-member-end');
 
   await app.getButton(app.t('profile.signOut.label')).click();
@@ -117,6 +107,7 @@ test('profile of a creator', async ({ app }) => {
 
 test('profile of a reviewer', async ({ app }) => {
   await app.signIn({ email: createEmail(), role: 'reviewer', displayName: 'Vicent Mas' });
+  await serveQueue(app, await fetchSampleQueue(app));
   await app.openPath('/profile', 'exactAlarmsDenied');
   await captureWithText(app, 'Vicent Mas', 'profile-reviewer');
 });

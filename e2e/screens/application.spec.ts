@@ -53,6 +53,21 @@ test('an application from the form to its approval', async ({ app, page }) => {
   await decideApplication(app, session, 'approve');
   await expect(page.getByText(app.t('application.approved.title'))).toBeVisible();
   await app.captureScreen('application-approved');
+
+  await app.signIn({ email: session.user.email, role: 'member' });
+  await app.openPath('/apply');
+  await expect(page.getByText(app.t('application.revoked.title'))).toBeVisible();
+  await app.captureScreen('application-revoked');
+});
+
+test('the application screen for those who cannot apply', async ({ app, page }) => {
+  await app.openPath('/apply');
+  await app.captureScreen('application-visitor');
+
+  await app.signIn({ role: 'reviewer' });
+  await app.openPath('/apply');
+  await expect(page.getByText(app.t('application.reviewer.title'))).toBeVisible();
+  await app.captureScreen('application-reviewer');
 });
 
 test('an application that does not load', async ({ app, page }) => {

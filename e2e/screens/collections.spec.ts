@@ -93,6 +93,10 @@ test('collections without data', async ({ app, page }) => {
   await app.getButton(app.t('common.back')).click();
   await app.openTab('Collections');
   await app.captureScreen('collections-empty');
+
+  await app.openPath('/collections/00000000-0000-4000-8000-000000000000');
+  await expect(page.getByText(app.t('collections.missing.title'))).toBeVisible();
+  await app.captureScreen('collection-missing');
 });
 
 test('cancelled and unavailable saved plans', async ({ app, page }) => {

@@ -10,7 +10,7 @@ const LONGEST_TITLE =
 
 test('a new plan, from a blank form to its submission', async ({ app, page }) => {
   const editor = new EditorDriver(app);
-  const session = await app.signIn({ role: 'creator', displayName: 'Neus Ferrer' });
+  await app.signIn({ role: 'creator', displayName: 'Neus Ferrer' });
   await app.openPath('/editor');
   await app.captureScreen('editor-basics-empty');
 
@@ -61,8 +61,6 @@ test('a new plan, from a blank form to its submission', async ({ app, page }) =>
   await app.getButton(app.t('editor.submit')).click();
   await expect(page.getByText(app.t('editor.submitted.title'))).toBeVisible();
   await app.captureScreen('editor-submitted');
-  // Keeps the plan out of the review queue's screenshots.
-  await app.api.sendRequest('DELETE', '/me', { session });
 });
 
 test('uploads, opening hours and an incomplete plan', async ({ app, page }) => {
@@ -80,7 +78,7 @@ test('uploads, opening hours and an incomplete plan', async ({ app, page }) => {
   await app.captureScreen('editor-uploads');
   await app.getButton(app.t('editor.photos.notUploaded')).click();
   await app.captureScreen('editor-photo-menu');
-  await app.getButton(app.t('editor.photos.remove')).click();
+  await app.getButton(app.t('editor.photos.moveLater')).click();
 
   await editor.openStep('schedule');
   await editor.selectOption(app.t('editor.fields.openingHours'));
@@ -115,13 +113,14 @@ test('uploads, opening hours and an incomplete plan', async ({ app, page }) => {
 test('an edit of a live plan, in review and then rejected', async ({ app, page }) => {
   const editor = new EditorDriver(app);
   const session = await app.signIn({ role: 'creator' });
-  const startsAt = '2027-12-18T18:00:00Z';
+  // The live version has ended, which keeps it out of the other tests' lists and counts.
   const { id } = await app.api.createPublishedPlan({
     creatorId: session.user.id,
-    occurrences: [{ startsAt }],
+    occurrences: [{ startsAt: '2027-01-09T18:00:00Z' }],
   });
   const path = `/me/plans/${id}`;
-  const body = await app.api.sendRequest('GET', path, { session });
+  const livePlan = await app.api.sendRequest<MyPlanDto>('GET', path, { session });
+  const body = { ...livePlan, occurrences: [{ startsAt: '2027-12-18T18:00:00Z' }] };
   await app.api.sendRequest('PUT', path, { session, body });
   const pendingPlan = await app.api.sendRequest<MyPlanDto>('POST', `${path}/submit`, { session });
 
@@ -138,12 +137,15 @@ test('an edit of a live plan, in review and then rejected', async ({ app, page }
   await app.openPath(`/editor/${id}`);
   await expect(page.getByText(app.t('editor.notices.stale'))).toBeVisible();
   await app.captureScreen('editor-rejected');
-  await app.api.sendRequest('DELETE', path, { session });
 });
 
 test('a plan that cannot be opened', async ({ app, page }) => {
   await app.openPath('/editor');
   await app.captureScreen('editor-signed-out');
+
+  await app.signIn({ role: 'member' });
+  await app.openPath('/editor');
+  await app.captureScreen('editor-creators-only');
 
   await app.signIn({ role: 'creator' });
   await app.openPath(`/editor/${randomUUID()}`);

@@ -97,6 +97,15 @@ test('home loading and errors', async ({ app, page }) => {
   await app.captureScreen('home-next-page-error');
 });
 
+test('a render error', async ({ app, page }) => {
+  const { items } = await app.api.sendRequest<{ items: object[] }>('GET', '/plans');
+  const json = { items: [{ ...items[0], title: { isInvalid: true } }] };
+  await page.route(/\/plans\?/, (route) => route.fulfill({ json }));
+  await app.openPath('/');
+  await page.getByText(app.t('common.crash.message')).waitFor();
+  await app.captureScreen('crash');
+});
+
 test('filters', async ({ app, page }) => {
   await app.openPath('/');
   await pressChip(app, app.t('filters.datePresets.today'));

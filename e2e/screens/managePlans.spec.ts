@@ -50,6 +50,10 @@ test("a creator's plans in every status", async ({ app, page }) => {
 
 test("a new creator's plans", async ({ app, page }) => {
   await app.signIn({ role: 'creator' });
+  await app.stallRequests(/^\/me\/plans$/);
+  await app.openPath('/my-plans');
+  await app.captureScreen('manage-loading');
+
   await app.failRequests(/^\/me\/plans$/);
   await app.openPath('/my-plans');
   await expect(app.getButton(app.t('common.retry'))).toBeVisible();

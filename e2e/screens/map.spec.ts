@@ -73,6 +73,7 @@ test('plans that share a position', async ({ app, page }) => {
   await page.route('**/plans/pins*', (route) => route.fulfill({ json: { items: pins } }));
   await app.openPath('/map');
   await getMarkers(app).click();
+  await page.getByRole('dialog').getByText('€').first().waitFor();
   await app.captureScreen('map-shared-position');
 });
 

@@ -1,24 +1,11 @@
-import type { PendingRevisionDto, PlanDetailDto, ReviewQueueDto } from '@/store/api/api.generated';
+import type { PlanDetailDto } from '@/store/api/api.generated';
 
 import { API_URL } from '../support/addresses';
-import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
+import { fetchSampleQueue, serveQueue } from '../support/reviewQueue';
 
 const REVIEWER = { email: 'reviewer@example.com' };
 const QUEUE_PATH_PATTERN = /^\/review-queue$/;
-
-/** Replaces the response, so that the sample queue stays as it is for the other tests. */
-async function serveQueue(app: AppDriver, revisions: PendingRevisionDto[]): Promise<void> {
-  const json: ReviewQueueDto = { revisions, applications: [], reports: [] };
-  await app.page.route(`${API_URL}/review-queue`, (route) => route.fulfill({ json }));
-}
-
-async function scrollToText(app: AppDriver, text: string): Promise<void> {
-  await app.page
-    .getByText(text, { exact: true })
-    .last()
-    .evaluate((element) => element.scrollIntoView());
-}
 
 function buildLargeEdit(livePlan: PlanDetailDto, otherPlan: PlanDetailDto): PlanDetailDto {
   return {
@@ -30,13 +17,14 @@ function buildLargeEdit(livePlan: PlanDetailDto, otherPlan: PlanDetailDto): Plan
     lat: livePlan.lat + 0.002,
     websiteUrl: 'https://example.com/reservas/terraza-frente-al-mar',
     recommendation: 'Reserva una mesa fuera y ve sin prisa.',
-    body: `${livePlan.body.replace(/^\S+/, 'Nuestros')} Ahora solo abrimos a mediodía.`,
+    body: `${livePlan.body.replace(/^\S+/, 'Pato,')} Ahora solo abrimos a mediodía.`,
     photos: [...otherPlan.photos.slice(0, 1), ...livePlan.photos.slice(0, -1)],
   };
 }
 
 test('the review queue and its decisions', async ({ app, page }) => {
   await app.signIn(REVIEWER);
+  await serveQueue(app, await fetchSampleQueue(app));
   await app.openPath('/profile');
   const queueRow = app.getButton(`${app.t('moderation.title')}, `);
   await expect(queueRow).toBeVisible();
@@ -69,10 +57,8 @@ test('the review queue and its decisions', async ({ app, page }) => {
 });
 
 test('a large edit and a resubmission', async ({ app, page }) => {
-  const session = await app.signIn(REVIEWER);
-  const { revisions } = await app.api.sendRequest<ReviewQueueDto>('GET', '/review-queue', {
-    session,
-  });
+  await app.signIn(REVIEWER);
+  const { revisions } = await fetchSampleQueue(app);
   const { id: venueId } = await app.findPlan('Paella a leña');
   const livePlan = await app.api.sendRequest<PlanDetailDto>('GET', `/plans/${venueId}`);
   const [first, second] = revisions;
@@ -82,7 +68,7 @@ test('a large edit and a resubmission', async ({ app, page }) => {
     livePlan: { ...second.proposedPlan, priceMin: 5, isAvailable: false },
     archiveReason: 'El precio no coincidía con el de la taquilla.',
   };
-  await serveQueue(app, [edit, resubmission]);
+  await serveQueue(app, { revisions: [edit, resubmission] });
   await app.openPath('/review-queue');
   const resubmissionRow = app.getButton(app.t('moderation.kinds.resubmission'));
   await expect(resubmissionRow).toBeVisible();
@@ -97,16 +83,19 @@ test('a large edit and a resubmission', async ({ app, page }) => {
   await expect(page.getByText(app.t('moderation.revision.changes'))).toBeVisible();
   await app.captureScreen('revision-edit');
   for (const field of ['position', 'recommendation', 'photos'] as const) {
-    await scrollToText(app, app.t(`moderation.fields.${field}`));
+    await app.scrollToText(app.t(`moderation.fields.${field}`));
     await app.captureScreen(`revision-edit-${field}`);
   }
 
-  await serveQueue(app, [{ ...edit, id: second.id }]);
-  await app.setOnline(false);
-  await expect(page.getByText(app.t('errors.banner.offline')).last()).toBeAttached();
-  await app.setOnline(true);
-  await expect(page.getByText(app.t('moderation.revision.replaced.title'))).toBeVisible();
-  await app.captureScreen('revision-replaced');
+  const revisionsByState = { replaced: [{ ...edit, id: second.id }], closed: [] };
+  for (const state of ['replaced', 'closed'] as const) {
+    await serveQueue(app, { revisions: revisionsByState[state] });
+    await app.setOnline(false);
+    await expect(page.getByText(app.t('errors.banner.offline')).last()).toBeAttached();
+    await app.setOnline(true);
+    await expect(page.getByText(app.t(`moderation.revision.${state}.title`))).toBeVisible();
+    await app.captureScreen(`revision-${state}`);
+  }
 });
 
 test('the review queue without content', async ({ app, page }) => {
@@ -120,7 +109,7 @@ test('the review queue without content', async ({ app, page }) => {
   await expect(app.getButton(app.t('common.retry'))).toBeVisible();
   await app.captureScreen('queue-error');
 
-  await serveQueue(app, []);
+  await serveQueue(app, {});
   await app.getButton(app.t('common.retry')).click();
   await expect(page.getByText(app.t('moderation.empty.revisions.title'))).toBeVisible();
   await app.captureScreen('queue-empty');
@@ -136,7 +125,7 @@ test('archiving a live plan as a reviewer', async ({ app, page }) => {
   await app.signIn(REVIEWER);
   await app.openPath(`/plans/${(await app.findPlan('Dunes del Saler')).id}`);
   const archiveLabel = app.t('moderation.reasonForms.archive.title');
-  await scrollToText(app, archiveLabel);
+  await app.scrollToText(archiveLabel);
   await app.captureScreen('archive-button');
 
   await app.getButton(archiveLabel).click();

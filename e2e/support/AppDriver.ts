@@ -57,6 +57,10 @@ export class AppDriver {
     return items[0];
   }
 
+  async getServerTime(): Promise<string> {
+    return (await this.api.sendRequest<{ now: string }>('GET', '/test-control/clock')).now;
+  }
+
   /** Returns the last visible match, which is the topmost one when a sheet or dialog is open. */
   getButton(name: string | RegExp): Locator {
     return this.page.getByRole('button', { name }).last();
@@ -64,6 +68,13 @@ export class AppDriver {
 
   async openTab(name: 'Home' | 'Map' | 'Collections' | 'Calendar' | 'Profile'): Promise<void> {
     await this.page.getByRole('tab', { name: this.t(`tabs.${name}`), exact: true }).click();
+  }
+
+  async scrollToText(text: string): Promise<void> {
+    await this.page
+      .getByText(text, { exact: true })
+      .last()
+      .evaluate((element) => element.scrollIntoView());
   }
 
   async setOnline(isOnline: boolean): Promise<void> {

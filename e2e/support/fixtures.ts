@@ -19,8 +19,7 @@ export const test = baseTest.extend<{ app: AppDriver }>({
       interpolation: { escapeValue: false },
     });
     const app = new AppDriver(page, language, t, `screenshots/${testInfo.project.name}`);
-    const { now } = await app.api.sendRequest<{ now: string }>('GET', '/test-control/clock');
-    await page.clock.setSystemTime(now);
+    await page.clock.setSystemTime(await app.getServerTime());
     await emulateSafeArea(page);
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
