@@ -37,6 +37,12 @@ function getState(api: BaseQueryApi): BaseQueryState {
   return api.getState() as BaseQueryState;
 }
 
+/** A write shows its own error, whereas cached data would hide that of a read. */
+function isOutage({ method }: ApiRequest, { error }: ApiResult): boolean {
+  if (error?.code === 'INTERNAL_ERROR') return method === 'GET';
+  return error?.code === 'NETWORK_ERROR' || error?.code === 'SERVICE_UNAVAILABLE';
+}
+
 async function sendSessionRequest(
   request: ApiRequest,
   api: BaseQueryApi,
@@ -68,12 +74,12 @@ export async function runBaseQuery(apiRequest: ApiRequest, api: BaseQueryApi): P
     : await sendSessionRequest(request, api, services);
   if (api.signal.aborted || result.error === NO_SESSION_ERROR) return result;
 
-  const errorCode = result.error?.code;
-  if (errorCode === 'NETWORK_ERROR' && !selectIsOnline(getState(api))) {
+  if (result.error?.code === 'NETWORK_ERROR' && !selectIsOnline(getState(api))) {
     return { error: OFFLINE_ERROR };
   }
 
-  const isServerReachable = errorCode !== 'NETWORK_ERROR' && errorCode !== 'SERVICE_UNAVAILABLE';
-  api.dispatch(isServerReachable ? serverResponded(getCurrentMinute()) : serverConnectionFailed());
+  api.dispatch(
+    isOutage(request, result) ? serverConnectionFailed() : serverResponded(getCurrentMinute()),
+  );
   return result;
 }

@@ -1,7 +1,7 @@
 import { generatedApi } from '@/store/api/api.generated';
 import type { AppStore } from '@/store/createStore';
 import { appForegrounded } from '@/store/lifecycleActions';
-import { connectivityReported } from '@/store/slices/networkSlice';
+import { connectivityReported, selectIsServerReachable } from '@/store/slices/networkSlice';
 import { FakeApi } from '@test/fakes/FakeApi';
 import { flushPromises, startStore } from '@test/support/testStore';
 
@@ -32,4 +32,14 @@ it.each<[string, (store: AppStore) => unknown]>([
   await flushPromises();
 
   expect(countPlans.select({})(store.getState()).data).toEqual({ planCount: 7 });
+});
+
+it('treats a query that gets a 500 as an outage, so cached content gets the Retry banner', async () => {
+  const store = await startStore({
+    api: new FakeApi().setError('GET /plans/count', 500, 'INTERNAL_ERROR'),
+  });
+
+  await store.dispatch(countPlans.initiate({}));
+
+  expect(selectIsServerReachable(store.getState())).toBe(false);
 });
