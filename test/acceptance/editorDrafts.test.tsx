@@ -2,6 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import { readFileSync } from 'node:fs';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import { LIMITS } from '@/constants/contract.generated';
 import { setOnline, setUpServer, type SignedInPhone } from '@test/support/acceptance';
@@ -86,12 +87,29 @@ describe('draft recovery', () => {
     await startDraft('Rooftop swing');
     await setOnline(phone, false);
     await pressButton('Save draft');
-    await screen.findByText('No connection. Your draft is kept on this phone.');
+    await screen.findByText("You're offline. Your draft is kept on this phone.");
 
     await setOnline(phone, true);
     await saveDraft();
 
     expect(await listServerPlans(phone)).toMatchObject([{ title: 'Rooftop swing' }]);
+  });
+
+  it('saves without a question after a save whose response was lost', async () => {
+    await startDraft('First title', (await createDraft(phone.session)).id);
+    const { response: interceptors } = phone.httpClient.interceptors;
+    const interceptorId = interceptors.use((response) => {
+      if (response.config.method === 'put') throw new AxiosError('Network Error');
+      return response;
+    });
+    await pressButton('Save draft');
+    await screen.findByText(/Your draft is kept on this phone/);
+    interceptors.eject(interceptorId);
+    await enterText('Title', 'Second title');
+
+    await saveDraft();
+
+    expect(await listServerPlans(phone)).toMatchObject([{ title: 'Second title' }]);
   });
 
   it('keeps changes made after reopening while an earlier save is still in progress', async () => {

@@ -69,7 +69,8 @@ export function useDraftActions({
     if (invalidFields.length > 0) {
       focusField(invalidFields[0]);
     } else if (code === 'OFFLINE' || code === 'NETWORK_ERROR') {
-      showToast({ tone: 'error', message: t('editor.toasts.unreachable') });
+      const reason = t(code === 'OFFLINE' ? 'errors.banner.offline' : 'errors.banner.unreachable');
+      showToast({ tone: 'error', message: `${reason} ${t('editor.toasts.notSent')}` });
     } else {
       showErrorToast(error);
     }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import type { MyPlanDto } from '@/store/api/api.generated';
@@ -6,7 +6,7 @@ import { useLazyGetMyPlanQuery, useSaveMyPlanMutation } from '@/store/api/editor
 import { createTaskQueue } from '@/utils/async/createTaskQueue';
 import { listUnsavableFields } from '@/utils/editor/planFields';
 import type { PlanForm } from '@/utils/editor/planForm';
-import { toDraftDto } from '@/utils/editor/planValues';
+import { hasSameContent, toDraftDto } from '@/utils/editor/planValues';
 import { getErrorCode } from '@/utils/errors/apiError';
 
 import type { LocalDraftActions } from './useLocalDraft';
@@ -28,6 +28,7 @@ export function useServerDraft(
   const [getMyPlan] = useLazyGetMyPlanQuery();
   const [saveMyPlan] = useSaveMyPlanMutation();
   const [enqueueTask] = useState(createTaskQueue);
+  const lastSentValuesRef = useRef<PlanForm>(null);
 
   async function fetchServerPlan(): Promise<MyPlanDto | undefined> {
     const { data, error } = await getMyPlan({ id: planId });
@@ -36,14 +37,21 @@ export function useServerDraft(
     return data;
   }
 
+  /** A newer version with the content that was last sent is a save whose response was lost. */
+  function isChangedElsewhere(plan: MyPlanDto): boolean {
+    const lastSentValues = lastSentValuesRef.current;
+    return isNewerThanForm(plan) && !(lastSentValues && hasSameContent(plan, lastSentValues));
+  }
+
   return (confirmConflict) =>
     enqueueTask(async () => {
       const plan = await fetchServerPlan();
-      if (plan && isNewerThanForm(plan) && !(await confirmConflict('overwrite'))) return false;
+      if (plan && isChangedElsewhere(plan) && !(await confirmConflict('overwrite'))) return false;
       if (plan?.status === 'pending' && !(await confirmConflict('withdraw'))) return false;
 
       const values = form.getValues();
       if (listUnsavableFields(values).length > 0) return false;
+      lastSentValuesRef.current = values;
       const request = { id: planId, savePlanDraftDto: toDraftDto(values) };
       markSaved(values, await saveMyPlan(request).unwrap());
       return true;

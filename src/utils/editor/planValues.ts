@@ -57,3 +57,11 @@ export function toDraftDto(values: PlanForm): Required<SavePlanDraftDto> {
 export function isUpdatedSince({ updatedAt }: MyPlanDto, baseUpdatedAt: string | null): boolean {
   return baseUpdatedAt === null || Date.parse(updatedAt) > Date.parse(baseUpdatedAt);
 }
+
+/** Ignores the order of keys, and the ids that the server gives to new occurrences. */
+export function hasSameContent(plan: MyPlanDto, values: PlanForm): boolean {
+  const draft = toDraftDto(values);
+  const keys = [...Object.keys(draft), 'startsAt', 'endsAt', 'weekday', 'opens', 'closes'];
+  const storedDraft = toDraftDto(toFormValues(plan, values.language));
+  return JSON.stringify(storedDraft, keys) === JSON.stringify(draft, keys);
+}

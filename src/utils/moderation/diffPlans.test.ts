@@ -31,7 +31,7 @@ const EDITS_BY_FIELD: Record<
   area: ['Area', { area: 'campanar' }],
   priceMin: ['Price', { priceMin: 25.01 }],
   priceMax: ['Price', { priceMax: 30 }],
-  websiteUrl: ['Link', { websiteUrl: 'https://example.com' }],
+  websiteUrl: ['Website', { websiteUrl: 'https://example.com' }],
   occurrences: ['New date', { occurrences: [...livePlan.occurrences, createOccurrence()] }],
   openingHours: [
     'Opening hours',

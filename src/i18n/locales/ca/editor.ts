@@ -158,7 +158,7 @@ export const editor: Translations['editor'] = {
     saved: 'Esborrany guardat',
     unchanged: 'No hi ha canvis per a guardar',
     keptOnPhone: 'Esborrany guardat en este mòbil, en Gestiona els plans.',
-    unreachable: "Sense connexió. L'esborrany es queda en este mòbil.",
+    notSent: "L'esborrany es queda en este mòbil.",
   },
   submitted: {
     title: 'Enviat a revisió',

@@ -155,7 +155,7 @@ export const editor = {
     saved: 'Draft saved',
     unchanged: 'No changes to save',
     keptOnPhone: 'Draft kept on this phone. Find it in Manage plans.',
-    unreachable: 'No connection. Your draft is kept on this phone.',
+    notSent: 'Your draft is kept on this phone.',
   },
   submitted: {
     title: 'Submitted for review',

@@ -158,7 +158,7 @@ export const editor: Translations['editor'] = {
     saved: 'Borrador guardado',
     unchanged: 'No hay cambios que guardar',
     keptOnPhone: 'Borrador guardado en este móvil, en Gestionar planes.',
-    unreachable: 'Sin conexión. Tu borrador se queda en este móvil.',
+    notSent: 'Tu borrador se queda en este móvil.',
   },
   submitted: {
     title: 'Enviado a revisión',
