@@ -15,6 +15,7 @@ it.each([
   ['listPlanPages', { searchQuery: 'jazz' }, undefined],
   ['listPlanPins', {}, 'pins'],
   ['listPlanPins', { datePreset: 'today' }, 'filteredPins'],
+  ['listPlanPins', { openNow: true }, undefined],
   ['getPlan', { id: 'plan-1' }, 'details'],
   ['listSavedPlans', undefined, 'savedPlans'],
   ['getReviewQueue', undefined, undefined],

@@ -54,7 +54,11 @@ function getPartitionName(endpointName: string, args: unknown): PartitionName | 
     .map(([name]) => name);
 
   if (argumentNames.some((name) => UNCACHED_ARGUMENTS.includes(name))) return undefined;
-  if (endpointName === 'listPlanPins' && argumentNames.length === 0) return 'pins';
+  if (endpointName === 'listPlanPins') {
+    if (argumentNames.length === 0) return 'pins';
+    // A pin has no open status by which the app could drop a venue that has closed since.
+    if (argumentNames.includes('openNow')) return undefined;
+  }
   if (endpointName === 'listPlanPages') {
     if (argumentNames.every((name) => HOME_ARGUMENTS.includes(name))) return 'home';
     if (argumentNames.includes('planId')) return 'details';
