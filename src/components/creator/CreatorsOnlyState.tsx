@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PostcardIllustration } from '@/components/account/PostcardIllustration';
 import { StateView } from '@/components/feedback/StateView';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useRequireAccount } from '@/hooks/account/useRequireAccount';
@@ -16,7 +17,7 @@ export function CreatorsOnlyState({ message }: { message: string }): ReactElemen
   if (!user) {
     return (
       <StateView
-        icon="create-outline"
+        illustration={<PostcardIllustration badgeIcon="create" />}
         title={t('editor.access.signInTitle')}
         message={t('editor.access.signInMessage')}
         action={{ label: t('account.signIn'), onPress: () => requireAccount('profile') }}
