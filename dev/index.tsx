@@ -26,6 +26,14 @@ import {
 const config = readAppConfig();
 const isBrowser = Platform.OS === 'web';
 
+if (isBrowser) {
+  // Makes multiline inputs grow with their text, as they do on a phone.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content }</style>',
+  );
+}
+
 const services: AppServices = {
   config,
   httpClient: createHttpClient(config.apiUrl),

@@ -100,7 +100,10 @@ test('home loading and errors', async ({ app, page }) => {
 test('a render error', async ({ app, page }) => {
   const { items } = await app.api.sendRequest<{ items: object[] }>('GET', '/plans');
   const json = { items: [{ ...items[0], title: { isInvalid: true } }] };
-  await page.route(/\/plans\?/, (route) => route.fulfill({ json }));
+  await page.route(
+    ({ pathname }) => pathname === '/plans',
+    (route) => route.fulfill({ json }),
+  );
   await app.openPath('/');
   await page.getByText(app.t('common.crash.message')).waitFor();
   await app.captureScreen('crash');

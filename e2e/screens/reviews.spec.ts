@@ -28,10 +28,12 @@ async function serveOwnReview(app: AppDriver, authorId: string): Promise<void> {
     createdAt: now,
     updatedAt: now,
   };
-  await app.page.route('**/reviews/me', (route) => route.fulfill({ json: review }));
-  await app.page.route(`${API_URL}/me/reviews`, (route) =>
-    route.fulfill({ json: { items: [review] } }),
-  );
+  await app.page.route('**/reviews/me', async (writeRoute) => {
+    await app.page.route(`${API_URL}/me/reviews`, (listRoute) =>
+      listRoute.fulfill({ json: { items: [review] } }),
+    );
+    await writeRoute.fulfill({ json: review });
+  });
 }
 
 test('reading, writing and reporting reviews', async ({ app, page }) => {

@@ -29,11 +29,12 @@ export function SavedPlanRow({
 
   if (status === 'cancelled' || status === 'unavailable') {
     const statusLabel = t(`collections.statuses.${status}`);
+    // An unavailable plan without an occurrence may be a venue, which has no date to strike through.
+    const undatedLabel = status === 'cancelled' ? t('collections.anyDate') : '';
     return (
       <PlanRow
         {...rowProps}
-        // Without an occurrence there is no date to strike through.
-        scheduleLabel={occurrence ? scheduleLabel : ''}
+        scheduleLabel={occurrence ? scheduleLabel : undatedLabel}
         isStruckThrough
         trailing={
           <Badge label={statusLabel} tone={status === 'cancelled' ? 'critical' : 'neutral'} />

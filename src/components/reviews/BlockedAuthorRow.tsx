@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { ActionRow } from '@/components/ui/ActionRow';
 import { Avatar } from '@/components/ui/Avatar';
-import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
+import { TextButton } from '@/components/ui/TextButton';
 import { useBlockActions } from '@/hooks/reviews/useBlockActions';
 import type { AuthorDto } from '@/store/api/api.generated';
 
@@ -16,12 +16,10 @@ export function BlockedAuthorRow({ author }: { author: AuthorDto }): ReactElemen
   return (
     <ActionRow
       action={
-        <Button
-          size="small"
-          variant="secondary"
+        <TextButton
           label={t('reviews.block.unblock')}
           aria-label={t('reviews.block.unblockAuthor', { name: author.displayName })}
-          isLoading={isUnblocking}
+          disabled={isUnblocking}
           onPress={unblockAuthor}
         />
       }

@@ -7,7 +7,7 @@ export const collections: Translations['collections'] = {
   options: 'Opcions de la col·lecció',
   planCount_one: '{{count}} pla',
   planCount_other: '{{count}} plans',
-  nextDay: 'pròxim: {{day}}',
+  nextDay: 'pròxim:\u00a0{{day}}',
   saved: 'Guardat',
   savePlan: 'Guarda {{title}}',
   savedPlan: 'Guardat: {{title}}',

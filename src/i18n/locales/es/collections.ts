@@ -7,7 +7,7 @@ export const collections: Translations['collections'] = {
   options: 'Opciones de la colección',
   planCount_one: '{{count}} plan',
   planCount_other: '{{count}} planes',
-  nextDay: 'próximo: {{day}}',
+  nextDay: 'próximo:\u00a0{{day}}',
   saved: 'Guardado',
   savePlan: 'Guardar {{title}}',
   savedPlan: 'Guardado: {{title}}',
