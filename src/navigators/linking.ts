@@ -6,12 +6,18 @@ import {
 } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 import { shallowEqual } from 'react-redux';
+import { NIL as NIL_UUID, validate as isUuid } from 'uuid';
 
 import { subscribeToLinks } from '@/services/incomingLinks';
 import type { NotificationAccess } from '@/services/notifier';
 import { DEEP_LINK_PREFIX } from '@/utils/links/deepLinks';
 
 import type { RootStackParamList } from './routeTypes';
+
+/** An id goes into a request's path, so any text but a UUID becomes an id that nothing has. */
+function parseId(text: string): string {
+  return isUuid(text) ? text : NIL_UUID;
+}
 
 const config: LinkingOptions<RootStackParamList>['config'] = {
   // Keeps the tabs under a screen opened by a link, so that Back has a destination.
@@ -26,17 +32,17 @@ const config: LinkingOptions<RootStackParamList>['config'] = {
         Profile: 'profile',
       },
     },
-    PlanDetail: 'plans/:planId',
+    PlanDetail: { path: 'plans/:planId', parse: { planId: parseId } },
     Collection: 'collections/:collectionId',
     Upcoming: 'upcoming',
-    Creator: 'creators/:creatorId',
+    Creator: { path: 'creators/:creatorId', parse: { creatorId: parseId } },
     EditCreator: 'profile/creator',
     Following: 'profile/following',
     Blocked: 'profile/blocked',
     About: 'about',
     Application: 'apply',
     ManagePlans: 'my-plans',
-    Editor: 'editor/:planId?',
+    Editor: { path: 'editor/:planId?', parse: { planId: parseId } },
     ReviewQueue: 'review-queue',
     RevisionReview: 'review-queue/:revisionId',
   },

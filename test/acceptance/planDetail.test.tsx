@@ -164,14 +164,17 @@ describe('loading', () => {
     expect(await screen.findByText('No plans yet')).toBeOnTheScreen();
   });
 
-  it('shows "No longer available" for a link with a malformed id', async () => {
-    const phone = createPhone();
-    phone.notificationAccess.launchUrl = 'eixim://plans/not-an-id';
+  it.each(['not-an-id', 'count', '..%2Fareas'])(
+    'shows "No longer available" for a link with the id %s',
+    async (planId) => {
+      const phone = createPhone();
+      phone.notificationAccess.launchUrl = `eixim://plans/${planId}`;
 
-    await launchApp(phone);
+      await launchApp(phone);
 
-    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
-  });
+      expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('dates', () => {

@@ -2,7 +2,7 @@ import { useSavedPlans } from '@/hooks/collections/useSavedPlans';
 import type { PlanDetailDto, PlanSummaryDto } from '@/store/api/api.generated';
 import { selectCachedPlanSummary, useGetPlanQuery } from '@/store/api/plansApi';
 import { useAppSelector } from '@/store/hooks';
-import { isUnknownIdError } from '@/utils/errors/apiError';
+import { getErrorCode } from '@/utils/errors/apiError';
 
 import { useRefetchWhenStale } from './useRefetchWhenStale';
 
@@ -29,7 +29,7 @@ export function usePlanDetail(planId: string, initialOccurrenceId?: string): Pla
   );
   useRefetchWhenStale(query, loadedDetail && [loadedDetail]);
 
-  const isUnavailable = isUnknownIdError(error) || detail?.isAvailable === false;
+  const isUnavailable = getErrorCode(error) === 'NOT_FOUND' || detail?.isAvailable === false;
 
   // GET /plans/:id omits a cancelled occurrence, whereas the saved copy marks it.
   const initialOccurrence = detail?.occurrences.find(({ id }) => id === initialOccurrenceId);

@@ -13,7 +13,7 @@ import { useBrowsePlansAction } from '@/hooks/plan/useBrowsePlansAction';
 import { usePlanList } from '@/hooks/plan/usePlanList';
 import type { RootScreenProps } from '@/navigators/routeTypes';
 import { useGetCreatorQuery } from '@/store/api/creatorsApi';
-import { isUnknownIdError } from '@/utils/errors/apiError';
+import { getErrorCode } from '@/utils/errors/apiError';
 
 export function CreatorScreen({ navigation, route }: RootScreenProps<'Creator'>): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function CreatorScreen({ navigation, route }: RootScreenProps<'Creator'>)
   const planList = usePlanList({ creatorId });
   const isOwnPage = currentUser?.id === creatorId && currentUser.role === 'creator';
 
-  if (isUnknownIdError(error)) {
+  if (getErrorCode(error) === 'NOT_FOUND') {
     return (
       <Screen header={<ScreenHeader />} isScrollable>
         <StateView

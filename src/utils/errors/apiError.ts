@@ -19,12 +19,6 @@ export function getErrorCode(error: unknown): ApiErrorCode | undefined {
   return isApiError(error) ? error.code : undefined;
 }
 
-/** For a request by id. `VALIDATION_FAILED` is the response to a link with a malformed id. */
-export function isUnknownIdError(error: unknown): boolean {
-  const code = getErrorCode(error);
-  return code === 'NOT_FOUND' || code === 'VALIDATION_FAILED';
-}
-
 /** Returns the wait that a 429 asks for, and 0 for any other error. */
 export function getRetryAfterSeconds(error: unknown): number {
   return isApiError(error) ? (error.retryAfterSeconds ?? 0) : 0;

@@ -24,7 +24,7 @@ export function getDayRanges(openingHours: OpeningHoursDto[], day: string): Open
   return getWeekdayRanges(openingHours, getWeekday(day));
 }
 
-/** Returns the hours of the first day from firstDay on that has any, or null without hours. */
+/** Returns the hours of the first opening day from firstDay on, or null without hours. */
 export function getNextDayHours(
   openingHours: OpeningHoursDto[],
   firstDay: string,
