@@ -64,7 +64,7 @@ export const collections: Translations['collections'] = {
   missing: {
     title: 'No trobem esta col·lecció',
     message: "Pot ser que s'haja eliminat.",
-    action: 'Mostra les meues col·leccions',
+    action: 'Mostra les col·leccions',
   },
   upcoming: {
     title: 'Pròxims plans',
