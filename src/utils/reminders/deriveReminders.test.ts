@@ -29,7 +29,7 @@ describe('deriveReminders', () => {
     expect(deriveReminders(createSavedPlanList({ plan }), NOW, 'en')).toEqual([]);
   });
 
-  it('returns one reminder for an occurrence saved both by date and as any date', () => {
+  it('returns one reminder for an occurrence saved both by date and with no date', () => {
     const plan = createDatedPlan('2027-02-13T20:00:00Z');
     const list = createSavedPlanList({ plan }, { plan, occurrenceId: null });
 
