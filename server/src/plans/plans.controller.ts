@@ -1,4 +1,4 @@
-import { Controller, Get, Query } from '@nestjs/common';
+import { Controller, Get, Header, Query } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import { Public } from '../common/access/public.decorator';
 import { UuidParam } from '../common/validation';
@@ -33,9 +33,10 @@ export class PlansController {
   }
 
   @Get('pins')
+  @Header('Content-Type', 'application/json')
   @ApiOkResponse({ type: PlanPinListDto })
-  listPlanPins(@Query() query: PlanFilterQueryDto): Promise<PlanPinListDto> {
-    return this.plansService.listPins(query);
+  listPlanPins(@Query() query: PlanFilterQueryDto): Promise<string> {
+    return this.plansService.getPinListJson(query);
   }
 
   @Get('calendar')

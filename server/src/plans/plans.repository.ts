@@ -2,9 +2,14 @@ import { Injectable } from '@nestjs/common';
 import { CITY_TIME_ZONE } from '../common/madrid-time';
 import { Database } from '../database/database';
 import type { CalendarDayDto } from './dto/plan-calendar.dto';
-import type { PlanPinDto } from './dto/plan-pin.dto';
 import type { PlanFilter } from './filter/plan-filter';
 import { PlanFilterSql } from './filter/plan-filter-sql';
+
+// A PlanPinDto. No value needs escaping: they are numbers, a UUID and a constrained category.
+const PIN_JSON = `format(
+  '{"id":"%s","lat":%s,"lon":%s,"category":"%s","priceMin":%s,"priceMax":%s}',
+  id, lat, lon, category, trim_scale(price_min), coalesce(trim_scale(price_max)::text, 'null')
+)`;
 
 @Injectable()
 export class PlansRepository {
@@ -28,17 +33,18 @@ export class PlansRepository {
     return rows[0].plan_count;
   }
 
-  /** The order is fixed, so that unchanged pins keep their ETag. */
-  async listPins(filter: PlanFilter): Promise<PlanPinDto[]> {
+  /**
+   * Returns a `PlanPinListDto` as JSON text, since parsing and serializing thousands of rows would
+   * block the event loop. The order is fixed, so that unchanged pins keep their ETag.
+   */
+  async getPinListJson(filter: PlanFilter): Promise<string> {
     const sql = new PlanFilterSql(filter);
-    const { rows } = await this.database.query<PlanPinDto>(
-      `SELECT id, lat, lon, category, price_min AS "priceMin", price_max AS "priceMax"
-       FROM plans
-       WHERE ${sql.matchPlan()}
-       ORDER BY lat, id`,
+    const { rows } = await this.database.query<{ pin_list: string }>(
+      `SELECT format('{"items":[%s]}', string_agg(pin, ',')) AS pin_list
+       FROM (SELECT ${PIN_JSON} AS pin FROM plans WHERE ${sql.matchPlan()} ORDER BY lat, id) AS pins`,
       sql.values,
     );
-    return rows;
+    return rows[0].pin_list;
   }
 
   /** `month` is `YYYY-MM`. */

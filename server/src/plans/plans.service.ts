@@ -1,7 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { PlanCalendarDto } from './dto/plan-calendar.dto';
 import type { PlanFilterQueryDto } from './dto/plan-filter-query.dto';
-import type { PlanPinListDto } from './dto/plan-pin.dto';
 import type { PlanCountDto } from './dto/plan-summary.dto';
 import { PlanFilterResolver } from './filter/plan-filter-resolver';
 import { PlansRepository } from './plans.repository';
@@ -18,9 +17,9 @@ export class PlansService {
     return { planCount: await this.plansRepository.countPlans(filter) };
   }
 
-  async listPins(query: PlanFilterQueryDto): Promise<PlanPinListDto> {
+  async getPinListJson(query: PlanFilterQueryDto): Promise<string> {
     const filter = await this.planFilterResolver.resolveFilter(query);
-    return { items: await this.plansRepository.listPins(filter) };
+    return this.plansRepository.getPinListJson(filter);
   }
 
   async getCalendar(month: string): Promise<PlanCalendarDto> {

@@ -22,6 +22,8 @@ const FEED_OCCURRENCE_COLUMNS = `occurrences.id AS occurrence_id,
 export interface TierSlice {
   /** A validated integer. It is written into the statement, since the query plan depends on it. */
   rowLimit: number;
+  /** The number of rows that the page still needs, at most `rowLimit`. */
+  missingRowCount: number;
   afterKey?: FeedKey;
 }
 
@@ -105,8 +107,7 @@ function matchRecentStart(sql: PlanFilterSql): string {
   return `occurrences.starts_at >= ${sql.bindInstant(threshold)}`;
 }
 
-/** Returns the statement that selects the next `FeedRow`s of a tier. */
-export function buildTierStatement(sql: PlanFilterSql, tier: FeedTier, slice: TierSlice): string {
+function selectTier(sql: PlanFilterSql, tier: FeedTier, slice: TierSlice): string {
   switch (tier) {
     case 'upcoming':
       return selectDatedPlans(
@@ -133,4 +134,11 @@ export function buildTierStatement(sql: PlanFilterSql, tier: FeedTier, slice: Ti
     case 'nearby':
       return selectNearbyPlans(sql, sql.filter.origin as Position, slice);
   }
+}
+
+/** Returns the statement that selects the next `FeedRow`s of a tier. */
+export function buildTierStatement(sql: PlanFilterSql, tier: FeedTier, slice: TierSlice): string {
+  return `
+    SELECT * FROM (${selectTier(sql, tier, slice)}) AS tier
+    LIMIT ${sql.bindValue(slice.missingRowCount, 'integer')}`;
 }

@@ -59,6 +59,7 @@ export class FeedService {
     for (const [tierIndex, tier] of remainingTiers) {
       const rows = await this.feedRepository.listTierRows(filter, tier, {
         rowLimit: limit + 1,
+        missingRowCount: limit + 1 - entries.length,
         afterKey: tierIndex === cursor?.tierIndex ? cursor.lastKey : undefined,
       });
       entries.push(...rows.map((row) => ({ tierIndex, row })));
