@@ -166,6 +166,16 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/media/${encodeURIComponent(String(queryArg.photoKey))}/${encodeURIComponent(String(queryArg.width))}.webp`,
       }),
     }),
+    recordPlanEvent: build.mutation<RecordPlanEventApiResponse, RecordPlanEventApiArg>({
+      query: (queryArg) => ({
+        url: `/plans/${encodeURIComponent(String(queryArg.id))}/stats`,
+        method: 'POST',
+        body: queryArg.planEventDto,
+      }),
+    }),
+    getMyStats: build.query<GetMyStatsApiResponse, GetMyStatsApiArg>({
+      query: () => ({ url: `/me/stats` }),
+    }),
     listCollections: build.query<ListCollectionsApiResponse, ListCollectionsApiArg>({
       query: () => ({ url: `/collections` }),
     }),
@@ -217,16 +227,6 @@ const injectedRtkApi = api.injectEndpoints({
           occurrenceId: queryArg.occurrenceId,
         },
       }),
-    }),
-    recordPlanEvent: build.mutation<RecordPlanEventApiResponse, RecordPlanEventApiArg>({
-      query: (queryArg) => ({
-        url: `/plans/${encodeURIComponent(String(queryArg.id))}/stats`,
-        method: 'POST',
-        body: queryArg.planEventDto,
-      }),
-    }),
-    getMyStats: build.query<GetMyStatsApiResponse, GetMyStatsApiArg>({
-      query: () => ({ url: `/me/stats` }),
     }),
     getCreator: build.query<GetCreatorApiResponse, GetCreatorApiArg>({
       query: (queryArg) => ({
@@ -576,6 +576,13 @@ export type GetPhotoVariantApiArg = {
   photoKey: string;
   width: number;
 };
+export type RecordPlanEventApiResponse = unknown;
+export type RecordPlanEventApiArg = {
+  id: string;
+  planEventDto: PlanEventDto;
+};
+export type GetMyStatsApiResponse = /** status 200  */ CreatorStatsDto;
+export type GetMyStatsApiArg = void;
 export type ListCollectionsApiResponse = /** status 200  */ CollectionListDto;
 export type ListCollectionsApiArg = void;
 export type CreateCollectionApiResponse = /** status 201  */ CollectionDto;
@@ -611,13 +618,6 @@ export type RemoveSavedPlanApiArg = {
   /** Absent selects the "Any date" row. */
   occurrenceId?: string;
 };
-export type RecordPlanEventApiResponse = unknown;
-export type RecordPlanEventApiArg = {
-  id: string;
-  planEventDto: PlanEventDto;
-};
-export type GetMyStatsApiResponse = /** status 200  */ CreatorStatsDto;
-export type GetMyStatsApiArg = void;
 export type GetCreatorApiResponse = /** status 200  */ CreatorDto;
 export type GetCreatorApiArg = {
   id: string;
@@ -1073,6 +1073,39 @@ export type UploadPhotoDto = {
   /** A JPEG, PNG or WebP image */
   file: Blob;
 };
+export type PlanEvent = 'view' | 'calendarAdd';
+export type PlanEventDto = {
+  event: PlanEvent;
+};
+export type StatCountsDto = {
+  views: number;
+  saves: number;
+  calendarAdds: number;
+};
+export type DayStatsDto = {
+  views: number;
+  saves: number;
+  calendarAdds: number;
+  day: string;
+};
+export type PlanStatsDto = {
+  views: number;
+  saves: number;
+  calendarAdds: number;
+  planId: string;
+  title: string;
+  category: PlanCategory;
+  coverPhoto: PhotoDto | null;
+  /** False for an archived plan. */
+  isAvailable: boolean;
+};
+export type CreatorStatsDto = {
+  totals: StatCountsDto;
+  /** The last 30 days, zero-filled, ending today. */
+  days: DayStatsDto[];
+  /** Published plans, and archived ones with activity in the period; most viewed first. */
+  plans: PlanStatsDto[];
+};
 export type CollectionDto = {
   id: string;
   name: string;
@@ -1107,39 +1140,6 @@ export type SavePlanDto = {
   occurrenceId?: string | null;
   /** Absent keeps the stored value, and null clears it. */
   reminderId?: string | null;
-};
-export type PlanEvent = 'view' | 'calendarAdd';
-export type PlanEventDto = {
-  event: PlanEvent;
-};
-export type StatCountsDto = {
-  views: number;
-  saves: number;
-  calendarAdds: number;
-};
-export type DayStatsDto = {
-  views: number;
-  saves: number;
-  calendarAdds: number;
-  day: string;
-};
-export type PlanStatsDto = {
-  views: number;
-  saves: number;
-  calendarAdds: number;
-  planId: string;
-  title: string;
-  category: PlanCategory;
-  coverPhoto: PhotoDto | null;
-  /** False for an archived plan. */
-  isAvailable: boolean;
-};
-export type CreatorStatsDto = {
-  totals: StatCountsDto;
-  /** The last 30 days, zero-filled, ending today. */
-  days: DayStatsDto[];
-  /** Published plans, and archived ones with activity in the period; most viewed first. */
-  plans: PlanStatsDto[];
 };
 export type CreatorDto = {
   /** The creator's user id. */
