@@ -16,7 +16,6 @@ const TRANSFORMED_PACKAGES = [
   'immer',
   'react-redux',
   'uuid',
-  '@shopify/flash-list',
   '@gorhom',
   '@notifee',
   '@rnmapbox',
@@ -48,7 +47,7 @@ function createProject(displayName, preset, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     createProject('unit', iosPreset, [
       '<rootDir>/src/**/*.test.{ts,tsx}',

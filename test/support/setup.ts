@@ -25,14 +25,6 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: jest.requireActual('node:crypto').randomFillSync,
 }));
 
-// Nothing is laid out under Jest, and FlashList renders no rows until it has measured a size.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 1600 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 1600 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
-}));
-
 configure({ asyncUtilTimeout: 10_000 });
 installAppStateEmitter();
 

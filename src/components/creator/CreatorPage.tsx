@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { PlanRow } from '@/components/plan/PlanRow';
@@ -35,7 +34,7 @@ export function CreatorPage({ creator, planList, isOwnPage }: CreatorPageProps):
   });
 
   return (
-    <FlashList
+    <FlatList
       testID="creator-page"
       data={planList.plans}
       keyExtractor={(plan) => plan.id}
@@ -44,8 +43,6 @@ export function CreatorPage({ creator, planList, isOwnPage }: CreatorPageProps):
           <PlanRow plan={item} subtitle={getAreaName(item.area)} />
         </View>
       )}
-      // The statistics load above the plans, and must not scroll the profile out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={planList.loadNextPage}
       refreshControl={<RefreshControl {...refreshControlProps} />}
       contentContainerStyle={contentPadding}

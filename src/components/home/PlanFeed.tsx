@@ -1,8 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { FlatList, type ListRenderItemInfo, RefreshControl, StyleSheet, View } from 'react-native';
 
 import { PlanCard } from '@/components/plan/PlanCard';
 import { Divider } from '@/components/ui/Divider';
@@ -21,12 +20,14 @@ import { PlanFeedHeader } from './PlanFeedHeader';
 
 const OPEN_NOW_PARAMS = { openNow: true, limit: 10 };
 const OPEN_NOW_ROW = 'openNowRow';
+/** Each card holds a full-width bitmap, so fewer stay mounted than the default of 21 screens. */
+const MOUNTED_SCREEN_COUNT = 7;
 
 type FeedItem = PlanSummaryDto | typeof OPEN_NOW_ROW;
 
 /** Home's paged list of the plans that match the applied filters. */
 export function PlanFeed(): ReactElement {
-  const listRef = useRef<FlashListRef<FeedItem>>(null);
+  const listRef = useRef<FlatList<FeedItem>>(null);
   const [isScrolled, setIsScrolled] = useState(false);
   const contentPadding = useListContentStyle({ isTab: true });
   const filterParams = usePlanFilters();
@@ -44,7 +45,7 @@ export function PlanFeed(): ReactElement {
 
   const serializedParams = JSON.stringify(filterParams);
   useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [serializedParams]);
   useScrollToTop(listRef);
 
@@ -61,15 +62,13 @@ export function PlanFeed(): ReactElement {
 
   return (
     <>
-      <FlashList
+      <FlatList
         ref={listRef}
         testID="plan-feed"
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => (item === OPEN_NOW_ROW ? item : item.id)}
-        getItemType={(item) => (item === OPEN_NOW_ROW ? item : 'plan')}
-        // By default, a plan that a refresh adds at the top would stay above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={MOUNTED_SCREEN_COUNT}
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.xs)}
         onEndReached={planList.loadNextPage}
         onEndReachedThreshold={2}

@@ -14,7 +14,6 @@ interface CardListProps<Item> {
   onRefresh: () => unknown;
 }
 
-/** A FlatList, because FlashList would recycle a card's open sheet and request to another item. */
 export function CardList<Item extends { id: string }>({
   items,
   renderCard,

@@ -1,8 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/feedback/Banner';
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
@@ -34,7 +33,7 @@ export function CalendarScreen(): ReactElement {
   const { calendarDays, dayPlans, monthError, loadNextPage, refetch } = calendarPlans;
   const refreshControlProps = usePullToRefresh(refetch);
   const contentStyle = useListContentStyle({ isTab: true });
-  const listRef = useRef<FlashListRef<PlanSummaryDto>>(null);
+  const listRef = useRef<FlatList<PlanSummaryDto>>(null);
   useScrollToTop(listRef);
 
   const firstVenueIndex = dayPlans?.findIndex((plan) => plan.occurrence === null);
@@ -56,7 +55,7 @@ export function CalendarScreen(): ReactElement {
 
   return (
     <Screen isTab header={<MonthHeader month={month} onShiftMonth={handleMonthShift} />}>
-      <FlashList
+      <FlatList
         ref={listRef}
         data={dayPlans ?? []}
         keyExtractor={(plan) => plan.occurrence?.id ?? plan.id}
@@ -104,8 +103,6 @@ export function CalendarScreen(): ReactElement {
           <DayListFooter calendarPlans={calendarPlans} scope={scope} onBrowse={browsePlans} />
         }
         onEndReached={loadNextPage}
-        // Venues recur from day to day, and anchoring on one would scroll the grid away.
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<RefreshControl {...refreshControlProps} />}
         contentContainerStyle={contentStyle}
       />

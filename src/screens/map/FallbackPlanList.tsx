@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 
 import { usePlanFilters } from '@/hooks/filters/usePlanFilters';
 import { usePlanList } from '@/hooks/plan/usePlanList';
@@ -25,12 +24,11 @@ export function FallbackPlanList({ pins, message }: FallbackPlanListProps): Reac
   const listProps = createPlanListProps(planList, pins);
 
   return (
-    <FlashList
+    <FlatList
       {...listProps}
       ListEmptyComponent={listProps.ListEmptyComponent ?? message}
       ItemSeparatorComponent={RowSeparator}
       contentContainerStyle={contentStyle}
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<RefreshControl {...refreshProps} />}
     />
   );
