@@ -33,10 +33,8 @@ export function createPhoto(overrides: Partial<PhotoDto> = {}): PhotoDto {
     width: 1320,
     height: 880,
     thumbhash: '1QcSHQRnh493V4dIh4eXh1h4kJUI',
-    variants: [240, 480, 840, 1320].map((width) => ({
-      width,
-      url: `/media/${photoKey}/${width}.webp`,
-    })),
+    url: `/media/${photoKey}/1320.webp`,
+    variantWidths: [240, 480, 840, 1320],
     ...overrides,
   };
 }

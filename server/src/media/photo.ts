@@ -29,9 +29,7 @@ export function toPhotoDto(photo: Photo, publicUrl: string): PhotoDto {
     width: photo.width,
     height: photo.height,
     thumbhash: photo.thumbhash,
-    variants: getVariantWidths(photo.width).map((width) => ({
-      width,
-      url: `${publicUrl}/media/${getVariantPath(photo.photoKey, width)}`,
-    })),
+    url: `${publicUrl}/media/${getVariantPath(photo.photoKey, photo.width)}`,
+    variantWidths: getVariantWidths(photo.width),
   };
 }

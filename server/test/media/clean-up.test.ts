@@ -23,7 +23,7 @@ function runCleanUp({ afterMs }: { afterMs: number }): Promise<void> {
 }
 
 async function isPhotoServed(): Promise<boolean> {
-  return (await fixture.testApp.api.get(photo.variants[0].url)).ok;
+  return (await fixture.testApp.api.get(photo.url)).ok;
 }
 
 describe('photo clean-up', () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { crc32 } from 'node:zlib';
 import sharp, { type Sharp } from 'sharp';
 import { describe, expect, it, onTestFinished } from 'vitest';
@@ -17,7 +17,7 @@ async function uploadImage(image: Sharp): Promise<PhotoDto> {
   return (await fixture.uploadFile(await image.toBuffer()).expect(201)).body;
 }
 
-async function downloadVariant({ url }: { url: string }): Promise<Sharp> {
+async function downloadVariant(url: string): Promise<Sharp> {
   return sharp((await fixture.testApp.api.get(url).expect(200)).body as Buffer);
 }
 
@@ -36,10 +36,14 @@ async function buildPixelBomb(sideLength: number): Promise<Buffer> {
 
 describe('POST /media', () => {
   it('stores a WebP file at each listed width', async () => {
-    const { variants } = await uploadImage(buildImage({ width: 600, height: 400 }).jpeg());
+    const { url, variantWidths } = await uploadImage(
+      buildImage({ width: 600, height: 400 }).jpeg(),
+    );
 
     const files = await Promise.all(
-      variants.map(async (variant) => (await downloadVariant(variant)).metadata()),
+      variantWidths.map(async (width) =>
+        (await downloadVariant(`${dirname(url)}/${width}.webp`)).metadata(),
+      ),
     );
 
     expect(files).toMatchObject([240, 480, 600].map((width) => ({ format: 'webp', width })));
@@ -61,10 +65,10 @@ describe('POST /media', () => {
       })
       .jpeg();
 
-    const { variants } = await uploadImage(image);
+    const { url } = await uploadImage(image);
 
     expect(await sharp(await image.toBuffer()).metadata()).toHaveProperty('exif');
-    expect(await (await downloadVariant(variants[0])).metadata()).not.toHaveProperty('exif');
+    expect(await (await downloadVariant(url)).metadata()).not.toHaveProperty('exif');
   });
 
   it('accepts a file of exactly the size limit', async () => {
@@ -138,9 +142,9 @@ describe('the temporary file of an upload', () => {
 
 describe('GET /media', () => {
   it('serves a variant as immutable', async () => {
-    const { variants } = await uploadImage(buildImage().jpeg());
+    const { url } = await uploadImage(buildImage().jpeg());
 
-    const response = await fixture.testApp.api.get(variants[0].url);
+    const response = await fixture.testApp.api.get(url);
 
     expect(response.headers).toMatchObject({
       'content-type': 'image/webp',

@@ -834,11 +834,6 @@ export type AreaId =
   | 'pobles-del-nord'
   | 'pobles-de-l-oest'
   | 'pobles-del-sud';
-export type PhotoVariantDto = {
-  /** Width in pixels */
-  width: number;
-  url: string;
-};
 export type PhotoDto = {
   photoKey: string;
   /** Width of the largest variant, in pixels */
@@ -847,8 +842,10 @@ export type PhotoDto = {
   height: number;
   /** Base64 ThumbHash placeholder */
   thumbhash: string;
-  /** WebP files, in ascending width */
-  variants: PhotoVariantDto[];
+  /** The largest variant, a file named `<width>.webp` */
+  url: string;
+  /** The widths of all variants, ascending. Their files are in the directory of `url` */
+  variantWidths: number[];
 };
 export type PlanCreatorDto = {
   id: string;

@@ -14,12 +14,11 @@ function getSortKey({ isAvailable, occurrence }: PlanDetailDto, now: Date): numb
 
 /** Keeps what a collection row, a reminder and directions need. */
 function abridgePlan(plan: PlanDetailDto, savedOccurrenceIds: Set<string | null>): PlanDetailDto {
-  const { coverPhoto, occurrence, occurrences } = plan;
+  const { occurrence, occurrences } = plan;
   return {
     ...plan,
     body: '',
     photos: [],
-    coverPhoto: coverPhoto && { ...coverPhoto, variants: coverPhoto.variants.slice(0, 1) },
     occurrences: occurrences.filter(
       ({ id }) => id === occurrence?.id || savedOccurrenceIds.has(id),
     ),

@@ -11,9 +11,7 @@ const MAX_UPSCALE = 1.1;
 /** Returns the absolute URL of the smallest variant that covers frame sharply, or of the largest. */
 export function selectPhotoUrl(photo: PhotoDto, frame: PixelSize, apiUrl: string): string {
   const coveringWidth = Math.max(frame.width, (frame.height * photo.width) / photo.height);
-  const variants = [...photo.variants].sort((first, second) => first.width - second.width);
-  const variant =
-    variants.find(({ width }) => width * MAX_UPSCALE >= coveringWidth) ??
-    variants[variants.length - 1];
-  return new URL(variant.url, apiUrl).href;
+  const variantWidth =
+    photo.variantWidths.find((width) => width * MAX_UPSCALE >= coveringWidth) ?? photo.width;
+  return new URL(photo.url.replace(/\d+\.webp$/, `${variantWidth}.webp`), apiUrl).href;
 }

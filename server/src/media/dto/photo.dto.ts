@@ -1,13 +1,5 @@
 import { ApiProperty } from '@nestjs/swagger';
 
-export class PhotoVariantDto {
-  @ApiProperty({ type: 'integer', description: 'Width in pixels' })
-  width!: number;
-
-  @ApiProperty({ type: String })
-  url!: string;
-}
-
 export class PhotoDto {
   @ApiProperty({ type: String, format: 'uuid' })
   photoKey!: string;
@@ -21,6 +13,13 @@ export class PhotoDto {
   @ApiProperty({ type: String, description: 'Base64 ThumbHash placeholder' })
   thumbhash!: string;
 
-  @ApiProperty({ type: [PhotoVariantDto], description: 'WebP files, in ascending width' })
-  variants!: PhotoVariantDto[];
+  @ApiProperty({ type: String, description: 'The largest variant, a file named `<width>.webp`' })
+  url!: string;
+
+  @ApiProperty({
+    type: 'integer',
+    isArray: true,
+    description: 'The widths of all variants, ascending. Their files are in the directory of `url`',
+  })
+  variantWidths!: number[];
 }
