@@ -23,6 +23,7 @@ async function generateClient(): Promise<void> {
     exportName: 'generatedApi',
     encodePathParams: true,
     useUnknown: true,
+    prettierConfigFile: './.prettierrc.json',
     // POST /geocode only reads; it is a POST to keep addresses out of URLs.
     endpointOverrides: [{ pattern: 'geocodeAddress', type: 'query' }],
   });
