@@ -2,7 +2,6 @@
 import { readFile, writeFile } from 'node:fs/promises';
 
 import { generateEndpoints } from '@rtk-query/codegen-openapi';
-import { format, resolveConfig } from 'prettier';
 
 const OPENAPI_PATH = './server/openapi.json';
 const CLIENT_PATH = './src/store/api/api.generated.ts';
@@ -23,7 +22,6 @@ async function generateClient(): Promise<void> {
     exportName: 'generatedApi',
     encodePathParams: true,
     useUnknown: true,
-    prettierConfigFile: './.prettierrc.json',
     // POST /geocode only reads; it is a POST to keep addresses out of URLs.
     endpointOverrides: [{ pattern: 'geocodeAddress', type: 'query' }],
   });
@@ -45,11 +43,7 @@ async function generateConstants(): Promise<void> {
 
     export const PUBLIC_ROUTES: readonly string[] = ${JSON.stringify(publicRoutes)};
   `;
-  const prettierOptions = await resolveConfig(CONSTANTS_PATH);
-  await writeFile(
-    CONSTANTS_PATH,
-    await format(source, { ...prettierOptions, filepath: CONSTANTS_PATH }),
-  );
+  await writeFile(CONSTANTS_PATH, source);
 }
 
 void Promise.all([generateClient(), generateConstants()]);

@@ -76,7 +76,9 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getPlan: build.query<GetPlanApiResponse, GetPlanApiArg>({
-      query: (queryArg) => ({ url: `/plans/${encodeURIComponent(String(queryArg.id))}` }),
+      query: (queryArg) => ({
+        url: `/plans/${encodeURIComponent(String(queryArg.id))}`,
+      }),
     }),
     listAreas: build.query<ListAreasApiResponse, ListAreasApiArg>({
       query: (queryArg) => ({
@@ -130,7 +132,11 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({ url: `/me` }),
     }),
     updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
-      query: (queryArg) => ({ url: `/me`, method: 'PATCH', body: queryArg.updateUserDto }),
+      query: (queryArg) => ({
+        url: `/me`,
+        method: 'PATCH',
+        body: queryArg.updateUserDto,
+      }),
     }),
     deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
       query: () => ({ url: `/me`, method: 'DELETE' }),
@@ -149,7 +155,11 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
-      query: (queryArg) => ({ url: `/media`, method: 'POST', body: queryArg.uploadPhotoDto }),
+      query: (queryArg) => ({
+        url: `/media`,
+        method: 'POST',
+        body: queryArg.uploadPhotoDto,
+      }),
     }),
     getPhotoVariant: build.query<GetPhotoVariantApiResponse, GetPhotoVariantApiArg>({
       query: (queryArg) => ({
@@ -219,7 +229,9 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getCreator: build.query<GetCreatorApiResponse, GetCreatorApiArg>({
-      query: (queryArg) => ({ url: `/creators/${encodeURIComponent(String(queryArg.id))}` }),
+      query: (queryArg) => ({
+        url: `/creators/${encodeURIComponent(String(queryArg.id))}`,
+      }),
     }),
     updateMyCreator: build.mutation<UpdateMyCreatorApiResponse, UpdateMyCreatorApiArg>({
       query: (queryArg) => ({
@@ -306,10 +318,16 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({ url: `/me/plans` }),
     }),
     createMyPlan: build.mutation<CreateMyPlanApiResponse, CreateMyPlanApiArg>({
-      query: (queryArg) => ({ url: `/me/plans`, method: 'POST', body: queryArg.savePlanDraftDto }),
+      query: (queryArg) => ({
+        url: `/me/plans`,
+        method: 'POST',
+        body: queryArg.savePlanDraftDto,
+      }),
     }),
     getMyPlan: build.query<GetMyPlanApiResponse, GetMyPlanApiArg>({
-      query: (queryArg) => ({ url: `/me/plans/${encodeURIComponent(String(queryArg.id))}` }),
+      query: (queryArg) => ({
+        url: `/me/plans/${encodeURIComponent(String(queryArg.id))}`,
+      }),
     }),
     saveMyPlan: build.mutation<SaveMyPlanApiResponse, SaveMyPlanApiArg>({
       query: (queryArg) => ({
@@ -392,7 +410,11 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     geocodeAddress: build.query<GeocodeAddressApiResponse, GeocodeAddressApiArg>({
-      query: (queryArg) => ({ url: `/geocode`, method: 'POST', body: queryArg.geocodeQueryDto }),
+      query: (queryArg) => ({
+        url: `/geocode`,
+        method: 'POST',
+        body: queryArg.geocodeQueryDto,
+      }),
     }),
   }),
   overrideExisting: false,
