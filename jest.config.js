@@ -48,6 +48,8 @@ function createProject(displayName, preset, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Every file loads the whole app. This restarts a worker that has grown, also when there is only one.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('unit', iosPreset, [
       '<rootDir>/src/**/*.test.{ts,tsx}',
