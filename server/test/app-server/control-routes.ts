@@ -7,6 +7,7 @@ import { createUser, type UserOverrides } from '../factories/user';
 import type { FakeMailer } from '../support/fake-mailer';
 import { deleteAllRows } from '../support/scratch-database';
 import type { TickingClock } from './ticking-clock';
+import { trackRequests } from './track-requests';
 
 /** Adds the routes with which the app's tests arrange server state. They are not part of the API. */
 export function addControlRoutes(
@@ -15,6 +16,7 @@ export function addControlRoutes(
   mailer: FakeMailer,
 ): void {
   const router = app.getHttpAdapter().getInstance();
+  const waitForRequests = trackRequests(app);
 
   router.get('/test-control/clock', (_request, response) => {
     response.json({ now: clock.getCurrentTime() });
@@ -43,8 +45,15 @@ export function addControlRoutes(
     response.json(await createPublishedPlan(app, request.body));
   });
 
-  router.post('/test-control/reset', async (_request, response) => {
+  /** A write that the previous test left running would deadlock with the deletion or outlive it. */
+  async function emptyDatabase(): Promise<void> {
+    await waitForRequests();
     await deleteAllRows(app.get(Database));
+  }
+
+  router.post('/test-control/reset', async (_request, response) => {
+    // The second attempt covers a write that was still connecting during the first wait.
+    await emptyDatabase().catch(emptyDatabase);
     mailer.clearMails();
     response.status(204).end();
   });
